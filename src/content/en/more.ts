@@ -1,0 +1,17 @@
+export default {
+  timeOff: 'Vacation, sick leave and permits',
+  pending_one: '{{count}} pending request',
+  pending_other: '{{count}} pending requests',
+  notes_zero: 'Notes and checklists',
+  notes_one: '{{count}} note',
+  notes_other: '{{count}} notes',
+  templates_zero: 'None yet',
+  templates_one: '{{count}} template',
+  templates_other: '{{count}} templates',
+  holidays_zero: 'None yet',
+  holidays_one: '{{count}} holiday',
+  holidays_other: '{{count}} holidays',
+  export: 'PDF, spreadsheet, calendar, shift file',
+  import: 'A shift file or your employer’s roster',
+  settings: 'Contract, reminders, language, backup',
+} as const;

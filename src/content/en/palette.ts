@@ -1,0 +1,15 @@
+export default {
+  title: 'Colour',
+  green: 'Green',
+  orange: 'Orange',
+  indigo: 'Indigo',
+  grey: 'Grey',
+  red: 'Red',
+  pink: 'Pink',
+  purple: 'Purple',
+  blue: 'Blue',
+  teal: 'Teal',
+  lime: 'Lime',
+  yellow: 'Yellow',
+  brown: 'Brown',
+} as const;

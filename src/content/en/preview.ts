@@ -1,0 +1,18 @@
+export default {
+  title: 'Preview',
+  added: 'Added',
+  replaced: 'Replaced',
+  removed: 'Removed',
+  skipped: 'Skipped',
+  restDays_one: '{{count}} rest day',
+  restDays_other: '{{count}} rest days',
+  timeOff_one: '{{count}} entry of time off',
+  timeOff_other: '{{count}} entries of time off',
+  newTemplates: 'New templates: {{names}}',
+  newPeople: 'New people: {{names}}',
+  onLeave_one: '{{count}} shift falls on approved leave and does not count.',
+  onLeave_other: '{{count}} shifts fall on approved leave and do not count.',
+  conflict: 'Days that already have a shift',
+  skip: 'Skip',
+  overwrite: 'Overwrite',
+} as const;

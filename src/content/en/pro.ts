@@ -1,0 +1,30 @@
+export default {
+  title: 'Rotalark Pro',
+  once: 'Pay once, keep it for good.',
+  reason: {
+    moreEmployees: 'The free version plans up to {{limit}} people.',
+    yearlyStats: 'Yearly statistics are part of Pro.',
+    spreadsheet: 'The spreadsheet is part of Pro.',
+    noAds: 'Pro has no ads.',
+  },
+  benefit: {
+    moreEmployees: 'Any number of employees',
+    yearlyStats: 'Yearly statistics',
+    spreadsheet: 'Spreadsheet export',
+    noAds: 'No ads',
+  },
+  buy: 'Unlock Pro',
+  restore: 'Restore purchase',
+  waiting: 'Waiting for the store. You can close this and carry on.',
+  unlocked: 'Pro is unlocked. Thank you!',
+  failure: {
+    cancelled: 'The purchase was cancelled. Nothing has changed.',
+    unavailable: 'The store is unavailable. Nothing has changed.',
+    failed: 'The store could not complete this. Please try again.',
+    nothingToRestore: 'The store knows of no earlier purchase.',
+  },
+  ad: 'Ad',
+  removeAds: 'Remove ads',
+  statusFree: 'Free version · ads are shown',
+  statusPro: 'Unlocked · no ads',
+} as const;

@@ -1,0 +1,18 @@
+export default {
+  calendar: 'Calendar',
+  today: 'Today',
+  team: 'Team',
+  stats: 'Stats',
+  more: 'More',
+  timeOff: 'Time off',
+  board: 'Board',
+  templates: 'Templates',
+  patterns: 'Patterns',
+  holidays: 'Holidays',
+  export: 'Export',
+  import: 'Import',
+  settings: 'Settings',
+  notFoundTitle: 'Page not found',
+  notFound: 'There is nothing at this address.',
+  toCalendar: 'Go to the calendar',
+} as const;

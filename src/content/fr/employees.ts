@@ -1,0 +1,7 @@
+import type { Catalogue } from '../catalogue';
+
+export default {
+  showing: 'Affichage : {{name}}',
+  whose: 'Qui afficher',
+  archived: 'Archivé',
+} satisfies Catalogue['employees'];

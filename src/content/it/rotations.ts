@@ -1,0 +1,6 @@
+import type { Catalogue } from '../catalogue';
+
+export default {
+  title: 'Rotazione',
+  caption: 'Un ciclo come il turno in quinta',
+} satisfies Catalogue['rotations'];

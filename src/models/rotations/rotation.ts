@@ -1,0 +1,1 @@
+export const ROTATION_LENGTH = { min: 2, max: 84 };

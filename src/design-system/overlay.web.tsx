@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import type { OverlayProps } from './overlay';
+
+/** The browser's Modal stacks, traps the focus and closes on Escape. */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+      {children}
+    </Modal>
+  );
+}
+
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View role="main" style={styles.app}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

@@ -1,0 +1,20 @@
+export type OutgoingFile = { name: string; mimeType: string; bytes: Uint8Array };
+
+/** The size is known before reading, so that a file past a limit is refused at once. */
+export type IncomingFile = { name: string; size: number; read: () => Promise<Uint8Array> };
+
+/** Sizes are in points. */
+export type PrintJob = { name: string; html: string; width: number; height: number; margin: number };
+
+export type Files = {
+  /** Hands the file to the share sheet, or downloads it in a browser. A cancelled sheet resolves too. */
+  share: (file: OutgoingFile) => Promise<void>;
+  /** Shares the page as a PDF, or opens the browser's print dialog. */
+  print: (job: PrintJob) => Promise<void>;
+  /** Resolves with nothing when the user cancels. */
+  pick: () => Promise<IncomingFile | undefined>;
+  /** Reaches a file that another app opened with ours. Browsers have no such thing. */
+  open?: (address: string) => IncomingFile;
+  /** Removes what sharing and picking left on the device. */
+  clearTemporary?: () => void;
+};

@@ -1,0 +1,15 @@
+import type { NewId } from '@/models/changes/change-set';
+import type { DeviceLocale } from '@/models/locale/locale';
+import type { Billing } from './billing';
+import type { Files } from './files';
+import type { Storage } from './storage';
+
+/** Everything that the app needs from outside. An entry point leaves out what its platform lacks. */
+export type Ports = {
+  storage: Storage;
+  files: Files;
+  now: () => Date;
+  newId: NewId;
+  deviceLocale: () => DeviceLocale;
+  billing?: Billing;
+};

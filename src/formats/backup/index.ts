@@ -1,0 +1,2 @@
+export { readBackup } from './read-backup';
+export { writeBackup } from './write-backup';

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/employees/avatar';
+import { dayBadges, spokenBadges } from '@/components/grid/day-badges';
+import { useWording } from '@/components/use-wording';
+import { ask, confirm } from '@/design-system/dialog';
+import { Row } from '@/design-system/row';
+import { Sheet } from '@/design-system/sheet';
+import { Text } from '@/design-system/text';
+import { applyChanges, type ChangeSet } from '@/models/changes/change-set';
+import { handOver, swap } from '@/models/changes/hand-over';
+import { counts, plannedShiftsOn } from '@/models/day-plan';
+import type { Employee } from '@/models/employees/employee-schema';
+import type { Shift } from '@/models/shifts/shift-schema';
+import { leaveInSlot } from '@/models/time-off/absence';
+import { useAppSelector, useData } from '@/store/hooks';
+import { selectActiveEmployees } from '@/store/selectors';
+import { overlapWarning } from './use-shift-actions';
+
+type Props = { shift: Shift; onDone: (changes: ChangeSet, message: string) => void; onClose: () => void };
+
+export function HandOverSheet({ shift, onDone, onClose }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const data = useData();
+  const others = useAppSelector(selectActiveEmployees).filter(({ id }) => id !== shift.employeeId);
+
+  async function choose({ id, name }: Employee): Promise<void> {
+    const answers = [
+      { value: 'swapped', label: t('shift.swap') },
+      { value: 'handedOver', label: t('shift.handOver'), kind: 'secondary' },
+    ] as const;
+    const worksThatDay = plannedShiftsOn(data, shift.date, id).some(counts);
+    const outcome = worksThatDay
+      ? await ask({ title: t('shift.alreadyWorks', { name }), answers })
+      : 'handedOver';
+    if (!outcome) return;
+
+    const changes = (outcome === 'swapped' ? swap : handOver)(data.shifts, shift, id);
+    const after = applyChanges(data, changes);
+    const overlap = changes.add.map((moved) => overlapWarning(wording, after, moved)).find(Boolean);
+    const message = leaveInSlot(data.timeOff, { employeeId: id, date: shift.date })
+      ? t('shift.onLeave')
+      : overlap;
+    if (
+      message &&
+      !(await confirm({ title: t('shift.swapOrHandOver'), message, label: t('shift.saveAnyway') }))
+    )
+      return;
+    onDone(changes, t(`shift.${outcome}`, { name }));
+  }
+
+  return (
+    <Sheet title={t('shift.swapOrHandOver')} onClose={onClose}>
+      <Text color="secondary">{t(others.length > 0 ? 'shift.whoTakesIt' : 'shift.nobodyElse')}</Text>
+      <View>
+        {others.map((employee) => (
+          <Row
+            key={employee.id}
+            leading={<Avatar employee={employee} />}
+            title={employee.name}
+            caption={spokenBadges(wording, dayBadges(wording, data, shift.date, employee.id))}
+            onPress={() => choose(employee)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -13,19 +13,39 @@ export const rangeOfTimeOff = ({ startDate, endDate }: TimeOff): DateRange => ({
 export const isHalfDay = (request: TimeOff): boolean =>
   request.halfDay === true && request.type === 'vacation' && request.startDate === request.endDate;
 
+export const isApproved = (request: TimeOff): boolean => request.status === 'approved';
+
 /** Vacation and sick leave take the whole day. Permits and half days do not. */
 export const takesWholeDay = (request: TimeOff): boolean => request.type !== 'permit' && !isHalfDay(request);
 
-const requestsByDate = perVersion((requests: readonly TimeOff[]) => {
+const requestsByMonth = perVersion((requests: readonly TimeOff[]) => {
   const byMonth: Record<IsoMonth, TimeOff[]> = {};
   for (const request of requests) {
     if (request.status === 'rejected') continue;
     for (const month of monthsIn(rangeOfTimeOff(request))) (byMonth[month] ??= []).push(request);
   }
-  return perKey((date: IsoDate) =>
-    (byMonth[monthOf(date)] ?? []).filter(({ startDate, endDate }) => startDate <= date && date <= endDate),
-  );
+  return byMonth;
 });
+
+const requestsByDate = perVersion((requests: readonly TimeOff[]) =>
+  perKey((date: IsoDate) =>
+    (requestsByMonth(requests)[monthOf(date)] ?? []).filter(
+      ({ startDate, endDate }) => startDate <= date && date <= endDate,
+    ),
+  ),
+);
+
+/** One employee's approved and pending requests that touch the range. */
+export function timeOffIn(requests: readonly TimeOff[], employeeId: string, range: DateRange): TimeOff[] {
+  const touching = new Set<TimeOff>();
+  for (const month of monthsIn(range)) {
+    for (const request of requestsByMonth(requests)[month] ?? []) {
+      if (request.employeeId === employeeId && request.startDate <= range.to && range.from <= request.endDate)
+        touching.add(request);
+    }
+  }
+  return [...touching];
+}
 
 /** Everyone's approved and pending requests that cover the date. */
 export const timeOffOn = (requests: readonly TimeOff[], date: IsoDate): readonly TimeOff[] =>
@@ -35,8 +55,7 @@ export const timeOffOn = (requests: readonly TimeOff[], date: IsoDate): readonly
 export function leaveInSlot(requests: readonly TimeOff[], { employeeId, date }: Slot): TimeOff | undefined {
   let leave: TimeOff | undefined;
   for (const request of timeOffOn(requests, date)) {
-    if (request.employeeId !== employeeId || request.status !== 'approved' || !takesWholeDay(request))
-      continue;
+    if (request.employeeId !== employeeId || !isApproved(request) || !takesWholeDay(request)) continue;
     if (leave?.type !== 'sick') leave = request;
   }
   return leave;

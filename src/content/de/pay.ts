@@ -1,3 +1,12 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['pay'];
+export default {
+  category: {
+    base: 'Grundlohn',
+    night: 'Nacht',
+    saturday: 'Samstag',
+    sunday: 'Sonntag',
+    holiday: 'Feiertag',
+    overtime: 'Überstunden',
+  },
+} satisfies Catalogue['pay'];

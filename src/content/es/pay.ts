@@ -1,3 +1,12 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['pay'];
+export default {
+  category: {
+    base: 'Base',
+    night: 'Noche',
+    saturday: 'Sábado',
+    sunday: 'Domingo',
+    holiday: 'Festivo',
+    overtime: 'Horas extra',
+  },
+} satisfies Catalogue['pay'];

@@ -1,3 +1,12 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['pay'];
+export default {
+  category: {
+    base: 'Base',
+    night: 'Nuit',
+    saturday: 'Samedi',
+    sunday: 'Dimanche',
+    holiday: 'Jour férié',
+    overtime: 'Heures sup.',
+  },
+} satisfies Catalogue['pay'];

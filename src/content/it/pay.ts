@@ -1,3 +1,12 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['pay'];
+export default {
+  category: {
+    base: 'Base',
+    night: 'Notte',
+    saturday: 'Sabato',
+    sunday: 'Domenica',
+    holiday: 'Festivo',
+    overtime: 'Straordinario',
+  },
+} satisfies Catalogue['pay'];

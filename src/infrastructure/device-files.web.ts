@@ -4,7 +4,24 @@ import type { Files } from '@/application/ports/files';
 const DOWNLOAD_GRACE_MS = 60_000;
 const PRINT_FRAME_ID = 'print-frame';
 
+const removePrintFrame = (): void => document.getElementById(PRINT_FRAME_ID)?.remove();
+
+async function shareText(text: string): Promise<'shared' | 'copied'> {
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(text);
+    return 'copied';
+  }
+  await navigator.share({ text }).catch((error: DOMException) => {
+    // That is how a closed share sheet is reported.
+    if (error.name !== 'AbortError') throw error;
+  });
+  return 'shared';
+}
+
 export const deviceFiles: Files = {
+  ...(window.isSecureContext && { shareText }),
+  clearTemporary: removePrintFrame,
+
   async share({ name, mimeType, bytes }) {
     const href = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
@@ -13,7 +30,7 @@ export const deviceFiles: Files = {
 
   // expo-print would print the app's own page here.
   async print({ name, html }) {
-    document.getElementById(PRINT_FRAME_ID)?.remove();
+    removePrintFrame();
     const frame = Object.assign(document.createElement('iframe'), {
       id: PRINT_FRAME_ID,
       title: name,
@@ -24,7 +41,11 @@ export const deviceFiles: Files = {
       frame.onload = loaded;
       document.body.append(frame);
     });
+    // "Save as PDF" names the file after the tab.
+    const { title } = document;
+    document.title = frame.contentDocument?.title ?? title;
     frame.contentWindow?.print();
+    document.title = title;
   },
 
   async pick() {

@@ -9,12 +9,14 @@ export type PrintJob = { name: string; html: string; width: number; height: numb
 export type Files = {
   /** Hands the file to the share sheet, or downloads it in a browser. A cancelled sheet resolves too. */
   share: (file: OutgoingFile) => Promise<void>;
+  /** A browser without a share sheet copies the text. On a plain HTTP page it can do neither. */
+  shareText?: (text: string) => Promise<'shared' | 'copied'>;
   /** Shares the page as a PDF, or opens the browser's print dialog. */
   print: (job: PrintJob) => Promise<void>;
   /** Resolves with nothing when the user cancels. */
   pick: () => Promise<IncomingFile | undefined>;
-  /** Reaches a file that another app opened with ours. Browsers have no such thing. */
+  /** Reaches a file that another app opened with ours. It can be read once. Browsers have no such thing. */
   open?: (address: string) => IncomingFile;
-  /** Removes what sharing and picking left on the device. */
+  /** Removes what sharing, printing and picking left on the device. */
   clearTemporary?: () => void;
 };

@@ -1,0 +1,75 @@
+import { datesIn, type DateRange } from '@/models/dates/date-range';
+import type { IsoDate } from '@/models/dates/iso-date';
+import type { Employee } from '@/models/employees/employee-schema';
+import { findById } from '@/models/lists';
+import type { PlannerData } from '@/models/planner-data';
+import { shiftsOn } from '@/models/shifts/shift-months';
+import type { Shift } from '@/models/shifts/shift-schema';
+import { workedMinutes } from '@/models/shifts/shift-time';
+import type { ShiftTemplate } from '@/models/templates/template-schema';
+import { isApproved, isDisplaced, leaveInSlot, timeOffOn } from '@/models/time-off/absence';
+import type { TimeOff } from '@/models/time-off/time-off-schema';
+
+type Place = { employee: Employee; date: IsoDate };
+
+export type RosterShift = Place & { shift: Shift; template: ShiftTemplate | undefined; minutes: number };
+export type RosterAbsence = Place & { request: TimeOff };
+
+/** What every format is written from. Its lists are in order of date and start. */
+export type Roster = {
+  data: PlannerData;
+  range: DateRange;
+  employees: readonly Employee[];
+  /** Work and rest. */
+  shifts: RosterShift[];
+  /** Work that leave has displaced. It goes into no file. */
+  leftOut: RosterShift[];
+  absences: RosterAbsence[];
+};
+
+/** A whole day of leave hides that person's other requests for the day. */
+function absencesOn(
+  { timeOff }: PlannerData,
+  employees: readonly Employee[],
+  date: IsoDate,
+): RosterAbsence[] {
+  return timeOffOn(timeOff, date).flatMap((request) => {
+    const employee = findById(employees, request.employeeId);
+    if (!employee || !isApproved(request)) return [];
+    const shown = leaveInSlot(timeOff, { employeeId: employee.id, date }) ?? request;
+    return shown === request ? { employee, date, request } : [];
+  });
+}
+
+export function buildRoster(data: PlannerData, range: DateRange, employees: readonly Employee[]): Roster {
+  const roster: Roster = { data, range, employees, shifts: [], leftOut: [], absences: [] };
+  for (const date of datesIn(range)) {
+    roster.absences.push(...absencesOn(data, employees, date));
+    for (const shift of shiftsOn(data.shifts, date)) {
+      const employee = findById(employees, shift.employeeId);
+      if (!employee) continue;
+      const template = findById(data.templates, shift.templateId);
+      const placed = { employee, date, shift, template, minutes: workedMinutes(shift) };
+      if (!isDisplaced(data.timeOff, shift)) roster.shifts.push(placed);
+      else if (!shift.isRest) roster.leftOut.push(placed);
+    }
+  }
+  return roster;
+}
+
+export function rosterOf(roster: Roster, employee: Employee): Roster {
+  const isOwn = (place: Place): boolean => place.employee === employee;
+  return {
+    ...roster,
+    employees: [employee],
+    shifts: roster.shifts.filter(isOwn),
+    leftOut: roster.leftOut.filter(isOwn),
+    absences: roster.absences.filter(isOwn),
+  };
+}
+
+export const isEmptyRoster = ({ shifts, absences }: Roster): boolean => shifts.length + absences.length === 0;
+
+/** The one person whom the roster is about. A team's has none. */
+export const soleEmployee = ({ employees }: Roster): Employee | undefined =>
+  employees.length === 1 ? employees[0] : undefined;

@@ -1,0 +1,41 @@
+import type { Translate } from '@/content/catalogue';
+import type { ClockTime } from '@/models/dates/clock-time';
+import type { IsoDate } from '@/models/dates/iso-date';
+import type { RosterShift } from './roster';
+
+/** How a format writes the values that are not text. */
+export type CellWriters<Cell> = {
+  date: (date: IsoDate) => Cell;
+  time: (time: ClockTime) => Cell;
+  hours: (minutes: number) => Cell;
+};
+
+export const shiftTableHead = (t: Translate): string[] => [
+  t('common.date'),
+  t('common.employee'),
+  t('common.shift'),
+  t('common.start'),
+  t('common.end'),
+  t('exporting.column.break'),
+  t('exporting.column.hours'),
+  t('common.note'),
+];
+
+/** A custom shift has no name and a rest shift no times, which is how an import tells them. */
+export function shiftTableRows<Cell>(
+  t: Translate,
+  shifts: readonly RosterShift[],
+  write: CellWriters<Cell>,
+): (Cell | string | number | undefined)[][] {
+  const rest = t('common.rest');
+  return shifts.map(({ employee, date, shift, template, minutes }) => [
+    write.date(date),
+    employee.name,
+    template?.name ?? (shift.isRest ? rest : undefined),
+    shift.isRest ? undefined : write.time(shift.start),
+    shift.isRest ? undefined : write.time(shift.end),
+    shift.isRest ? undefined : shift.breakMin,
+    write.hours(minutes),
+    shift.note,
+  ]);
+}

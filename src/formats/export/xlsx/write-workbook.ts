@@ -1,0 +1,22 @@
+import type { Wording } from '@/models/locale/wording';
+import { ignoreProgress, type ReportProgress } from '../../progress';
+import { stageOf } from '../in-steps';
+import type { Roster } from '../roster';
+import { gridSheet } from './grid-sheet';
+import { shiftsSheet } from './shifts-sheet';
+import { summarySheet } from './summary-sheet';
+
+export async function writeWorkbook(
+  roster: Roster,
+  { wording, withAmounts = false }: { wording: Wording; withAmounts?: boolean },
+  report: ReportProgress = ignoreProgress,
+): Promise<Uint8Array> {
+  const writeExcelFile = (await import('write-excel-file/universal-single-thread')).default;
+  const sheets = [
+    await shiftsSheet(wording, roster, stageOf(report, 0, 0.15)),
+    await gridSheet(wording, roster, stageOf(report, 0.15, 0.4)),
+    summarySheet(wording, roster, withAmounts),
+  ];
+  await report(0.5);
+  return new Uint8Array(await writeExcelFile(sheets).toArrayBuffer());
+}

@@ -1,1 +1,30 @@
-export default {} as const;
+export default {
+  off: 'no limit',
+  weekendsOf: '{{weekends}} in {{window}}',
+  limitChange: '{{rule}}: {{after}} instead of {{before}}',
+  rules: {
+    minRestHours: 'Rest between working days',
+    maxDaysInRow: 'Most days in a row',
+    maxWeeklyHours: 'Most hours in a week',
+    minDaysInRow: 'Fewest days in a row',
+    minDaysOffInRow: 'Fewest days off in a row',
+    maxWeekends: 'Most weekends',
+  },
+  noRest: 'No rest',
+  shortRest: 'Only {{duration}} of rest',
+  namedShift: '{{weekday}}’s {{name}} shift',
+  customShift: '{{weekday}}’s shift',
+  restBefore: '{{rest}} before {{shift}} at {{time}}.',
+  restAfter: '{{rest}} after {{shift}}, which ends at {{time}}.',
+  breach: {
+    maxDaysInRow_one: 'More than {{count}} working day in a row.',
+    maxDaysInRow_other: 'More than {{count}} working days in a row.',
+    maxWeeklyHours: '{{hours}} in one week. The limit is {{limit}}.',
+    minDaysInRow_one: 'A single working day. The minimum is {{limit}} in a row.',
+    minDaysInRow_other: 'Only {{count}} working days in a row. The minimum is {{limit}}.',
+    minDaysOffInRow_one: 'A single day off. The minimum is {{limit}} in a row.',
+    minDaysOffInRow_other: 'Only {{count}} days off in a row. The minimum is {{limit}}.',
+    maxWeekends_one: '{{count}} weekend worked in {{window}} weeks. The limit is {{limit}}.',
+    maxWeekends_other: '{{count}} weekends worked in {{window}} weeks. The limit is {{limit}}.',
+  },
+} as const;

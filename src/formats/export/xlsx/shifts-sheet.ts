@@ -30,6 +30,6 @@ export async function shiftsSheet(
     data: [head, ...rows.flat()],
     columns: columnWidths(13, 22, 20, 11, 11, 15, 11, 40),
     stickyRowsCount: 1,
-    autoFilter: true,
+    autoFilter: { from: { row: 1, column: 1 }, to: { row: roster.shifts.length + 1, column: head.length } },
   };
 }

@@ -6,6 +6,8 @@ import type { PlannerData } from '@/models/planner-data';
 import { startAutosave, type Autosave } from './autosave';
 import { allDataDeleted } from './data-events';
 import { appResumed, readDevice } from './device-slice';
+import { followWithCalendar } from './phone/follow-with-calendar';
+import { followWithReminders } from './phone/follow-with-reminders';
 import { rootReducer, type RootState } from './root-reducer';
 import { saveFailureChanged, storageHandedOver, storageOpened } from './storage-slice';
 
@@ -61,6 +63,9 @@ async function loadStore(ports: Ports): Promise<OpenStore> {
     matcher: isAnyOf(storageOpened, allDataDeleted),
     effect: () => ports.files.clearTemporary?.(),
   });
+
+  if (ports.reminders) followWithReminders(listeners, ports.reminders, ports.now);
+  if (ports.systemCalendar) followWithCalendar(listeners, ports.systemCalendar, ports.storage.main);
 
   const persistor = await new Promise<ReturnType<typeof persistStore>>((resolve) => {
     const starting = persistStore(store, null, () => resolve(starting));

@@ -1,1 +1,28 @@
-export default {} as const;
+export default {
+  title: 'System calendar',
+  add: 'Add to system calendar',
+  addCaption_one: '{{count, number}} shift, kept up to date',
+  addCaption_other: '{{count, number}} shifts, kept up to date',
+  tooMany: 'Up to {{max, number}} shifts at a time. Choose fewer days or people.',
+  added: 'The shifts are in your calendar',
+  updating: 'Updating the calendar…',
+  choose: 'Which calendar?',
+  staysHere: 'Stays on this device',
+  maySync: 'May sync with {{account}}',
+  whatIsWritten: 'Events hold names and times, never notes or pay.',
+  remove: 'Remove from system calendar',
+  linked_one: '{{count, number}} event in “{{calendar}}”',
+  linked_other: '{{count, number}} events in “{{calendar}}”',
+  removeQuestion: 'Remove all of Rotalark’s events?',
+  removeExplanation: 'Your shifts in Rotalark and your other events stay as they are.',
+  removeConfirm: 'Remove events',
+  removed: 'Events removed',
+  exportInstead: 'Export a calendar file',
+  problem: {
+    denied:
+      'Rotalark has no access to your calendar. Allow full access in the system settings, or export a file.',
+    noCalendar: 'There is no system calendar to write to here. Any calendar app can open a calendar file.',
+    calendarGone: 'The calendar that held your shifts is gone. Add them again to choose another.',
+    failed: 'The calendar could not be updated. Try again, or export a file.',
+  },
+} as const;

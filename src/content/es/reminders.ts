@@ -1,3 +1,37 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['reminders'];
+export default {
+  channel: 'Recordatorios de turnos',
+  switchCaption: 'Una notificación antes de cada uno de tus turnos',
+  remindMe: 'Recordármelo',
+  turnsAllOn: 'Activa los recordatorios de todos tus turnos',
+  lead: 'Con cuánta antelación',
+  before: '{{lead}} antes',
+  atStart: 'Al empezar',
+  otherLead: 'Otra…',
+  minutes: 'Minutos',
+  next: 'Próximo recordatorio',
+  noneAhead: 'Aún no hay. Añade un turno en el calendario.',
+  sendTest: 'Enviar un recordatorio de prueba',
+  sendTestCaption: 'Comprueba que lo ves y lo oyes',
+  testSent: 'Llega en {{seconds}} segundos',
+  testTitle: 'Recordatorio de prueba',
+  testBody: 'Así te recuerda Rotalark un turno.',
+  exact: 'Permitir la hora exacta',
+  exactCaption: 'Sin el permiso «Alarmas y recordatorios», Android puede retrasarse hasta una hora.',
+  notNow: 'Ahora no',
+  openSettings: 'Abrir los ajustes',
+  denied: 'Las notificaciones están bloqueadas',
+  deniedCaption: 'Rotalark no puede avisarte hasta que las permitas en los ajustes del sistema.',
+  notAllowedYet: 'Tus recordatorios necesitan permiso en este dispositivo.',
+  allow: 'Permitir notificaciones',
+  failed: 'No se pudo programar un recordatorio',
+  failedCaption: 'Rotalark sigue intentándolo. Si continúa, reinicia el teléfono.',
+  unavailable: 'Aquí no hay recordatorios',
+  unavailableCaption:
+    'Las notificaciones necesitan la app del teléfono. También puedes exportar tus turnos a una app de calendario y poner avisos allí.',
+  explanation:
+    'Cada turno tiene además su propio interruptor. Cada vez que abres Rotalark, programa los próximos {{ahead}} recordatorios.',
+  renewTitle: 'Se acerca un turno',
+  renew: 'Abre Rotalark ahora para seguir recibiendo recordatorios.',
+} satisfies Catalogue['reminders'];

@@ -1,3 +1,37 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['reminders'];
+export default {
+  channel: 'Promemoria dei turni',
+  switchCaption: 'Una notifica prima di ogni tuo turno',
+  remindMe: 'Ricordamelo',
+  turnsAllOn: 'Attiva i promemoria per tutti i tuoi turni',
+  lead: 'Quanto tempo prima',
+  before: '{{lead}} prima',
+  atStart: 'All’inizio',
+  otherLead: 'Altro…',
+  minutes: 'Minuti',
+  next: 'Prossimo promemoria',
+  noneAhead: 'Ancora nessuno. Aggiungi un turno nel calendario.',
+  sendTest: 'Invia un promemoria di prova',
+  sendTestCaption: 'Controlla di vederlo e sentirlo',
+  testSent: 'Arriva tra {{seconds}} secondi',
+  testTitle: 'Promemoria di prova',
+  testBody: 'Così Rotalark ti ricorda un turno.',
+  exact: 'Consenti l’orario esatto',
+  exactCaption: 'Senza il permesso «Sveglie e promemoria», Android può tardare fino a un’ora.',
+  notNow: 'Non ora',
+  openSettings: 'Apri le impostazioni',
+  denied: 'Le notifiche sono bloccate',
+  deniedCaption: 'Rotalark non può avvisarti finché non le consenti nelle impostazioni di sistema.',
+  notAllowedYet: 'I tuoi promemoria richiedono un permesso su questo dispositivo.',
+  allow: 'Consenti le notifiche',
+  failed: 'Impossibile impostare un promemoria',
+  failedCaption: 'Rotalark continua a provare. Se il problema resta, riavvia il telefono.',
+  unavailable: 'Qui i promemoria non sono disponibili',
+  unavailableCaption:
+    'Per le notifiche serve l’app sul telefono. Puoi anche esportare i turni in un’app di calendario e impostare lì gli avvisi.',
+  explanation:
+    'Ogni turno ha anche un suo interruttore. Ogni volta che apri Rotalark, imposta i prossimi {{ahead}} promemoria.',
+  renewTitle: 'Un turno si avvicina',
+  renew: 'Apri ora Rotalark per continuare a ricevere i promemoria.',
+} satisfies Catalogue['reminders'];

@@ -6,7 +6,7 @@ import { shiftName, type Wording } from '@/models/locale/wording';
 import type { Times } from '@/models/shifts/shift-time';
 import type { ShiftTemplate } from '@/models/templates/template-schema';
 import { isHalfDay } from '@/models/time-off/absence';
-import { soleEmployee, type Roster, type RosterAbsence, type RosterShift } from './roster';
+import { isOwnRoster, type Roster, type RosterAbsence, type RosterShift } from './roster';
 
 /** One thing on one person's day, as a reader sees it. */
 export type DayEntry = {
@@ -35,11 +35,11 @@ function absenceEntry({ t }: Wording, { employee, request }: RosterAbsence, says
   return { kind: 'absence', employee, name, minutes: 0, times: start && end ? { start, end } : undefined };
 }
 
-/** Gives everyone's entries for a date. Only the user's own roster says why they are absent. */
+/** Gives everyone's entries for a date. */
 export function dayEntries(wording: Wording, roster: Roster): (date: IsoDate) => DayEntry[] {
   const shifts = groupBy(roster.shifts, ({ date }) => date);
   const absences = groupBy(roster.absences, ({ date }) => date);
-  const saysWhy = soleEmployee(roster)?.isSelf === true;
+  const saysWhy = isOwnRoster(roster);
   return (date) => [
     ...(shifts.get(date) ?? []).map((placed) => shiftEntry(wording, placed)),
     ...(absences.get(date) ?? []).map((absence) => absenceEntry(wording, absence, saysWhy)),

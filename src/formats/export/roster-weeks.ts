@@ -5,16 +5,13 @@ import type { Wording } from '@/models/locale/wording';
 import type { ReportProgress } from '../progress';
 import { dayEntries, type DayEntry } from './day-entries';
 import { inSteps } from './in-steps';
-import type { Roster } from './roster';
+import { minutesOf, type Roster } from './roster';
 
 const WEEKS_PER_STEP = 4;
 
 /** `days` has all seven, and those outside the roster's range are empty. */
 export type WeekRow = { employee: Employee; days: DayEntry[][]; minutes: number };
 export type RosterWeek = { week: DateRange; rows: WeekRow[] };
-
-export const minutesOf = (parts: readonly { minutes: number }[]): number =>
-  sumBy(parts, ({ minutes }) => minutes);
 
 /** The roster as a grid for each week that has anything in it. */
 export async function rosterWeeks(

@@ -4,7 +4,7 @@ import { sumBy } from '@/models/lists';
 import { dotted } from '@/models/locale/formatters';
 import type { Wording } from '@/models/locale/wording';
 import { cutToLength } from '@/models/typed-text';
-import { soleEmployee, type Roster } from './roster';
+import { minutesOf, soleEmployee, type Roster } from './roster';
 
 // Even in emoji, this keeps a file's name under 255 bytes.
 const NAME_LENGTH = 40;
@@ -21,7 +21,7 @@ export const ownerName = (roster: Roster): string | undefined =>
 export function rosterTotals({ t, format }: Wording, { shifts }: Roster): string {
   return dotted(
     t('common.shifts', { count: sumBy(shifts, ({ shift }) => Number(!shift.isRest)) }),
-    format.hours(sumBy(shifts, ({ minutes }) => minutes)),
+    format.hours(minutesOf(shifts)),
   );
 }
 
@@ -32,9 +32,9 @@ function rangeInName({ from, to }: DateRange): string {
   return from === to ? from : `${from}_${to}`;
 }
 
-/** Shifts-Dana-2026-09.csv */
-export function rosterFileName({ t }: Wording, roster: Roster, extension: string): string {
+/** Shifts-Dana-2026-09, without an extension. */
+export function rosterFileName({ t }: Wording, roster: Roster): string {
   const whose = soleEmployee(roster) ? (ownerName(roster) ?? '') : t('screens.team');
   const words = cutToLength(whose.normalize().replace(UNSAFE_IN_NAME, ' '), NAME_LENGTH).split(' ');
-  return `${[t('exporting.shifts'), ...words, rangeInName(roster.range)].filter(Boolean).join('-')}.${extension}`;
+  return [t('exporting.shifts'), ...words, rangeInName(roster.range)].filter(Boolean).join('-');
 }

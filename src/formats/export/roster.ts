@@ -1,7 +1,7 @@
 import { datesIn, type DateRange } from '@/models/dates/date-range';
 import type { IsoDate } from '@/models/dates/iso-date';
 import type { Employee } from '@/models/employees/employee-schema';
-import { findById } from '@/models/lists';
+import { findById, sumBy } from '@/models/lists';
 import type { PlannerData } from '@/models/planner-data';
 import { shiftsOn } from '@/models/shifts/shift-months';
 import type { Shift } from '@/models/shifts/shift-schema';
@@ -68,8 +68,14 @@ export function rosterOf(roster: Roster, employee: Employee): Roster {
   };
 }
 
+export const minutesOf = (parts: readonly { minutes: number }[]): number =>
+  sumBy(parts, ({ minutes }) => minutes);
+
 export const isEmptyRoster = ({ shifts, absences }: Roster): boolean => shifts.length + absences.length === 0;
 
 /** The one person whom the roster is about. A team's has none. */
 export const soleEmployee = ({ employees }: Roster): Employee | undefined =>
   employees.length === 1 ? employees[0] : undefined;
+
+/** Only the user's own roster prints what is private: notes, and why they are absent. */
+export const isOwnRoster = (roster: Roster): boolean => soleEmployee(roster)?.isSelf === true;

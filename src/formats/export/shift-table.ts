@@ -7,6 +7,7 @@ import type { RosterShift } from './roster';
 export type CellWriters<Cell> = {
   date: (date: IsoDate) => Cell;
   time: (time: ClockTime) => Cell;
+  minutes: (minutes: number) => Cell;
   hours: (minutes: number) => Cell;
 };
 
@@ -26,7 +27,7 @@ export function shiftTableRows<Cell>(
   t: Translate,
   shifts: readonly RosterShift[],
   write: CellWriters<Cell>,
-): (Cell | string | number | undefined)[][] {
+): (Cell | string | undefined)[][] {
   const rest = t('common.rest');
   return shifts.map(({ employee, date, shift, template, minutes }) => [
     write.date(date),
@@ -34,7 +35,7 @@ export function shiftTableRows<Cell>(
     template?.name ?? (shift.isRest ? rest : undefined),
     shift.isRest ? undefined : write.time(shift.start),
     shift.isRest ? undefined : write.time(shift.end),
-    shift.isRest ? undefined : shift.breakMin,
+    shift.isRest ? undefined : write.minutes(shift.breakMin),
     write.hours(minutes),
     shift.note,
   ]);

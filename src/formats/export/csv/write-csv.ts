@@ -33,6 +33,7 @@ export async function writeCsv(
   const cells: CellWriters<string> = {
     date: String,
     time: String,
+    minutes: String,
     // With two decimals, thirty shifts of 7 h 20 min would sum to 219.9 h.
     hours: perKey((minutes: number) => String(Number((minutes / 60).toFixed(6))).replace('.', decimal)),
   };

@@ -25,4 +25,8 @@ export const dateCell = (date: IsoDate): CellObject => ({
 /** Not rounded, so that a sum is right to the minute. */
 export const hoursCell = (minutes: number): CellObject => ({ value: minutes / 60, format: HOURS_FORMAT });
 
+/** In characters. */
+export const widthForNames = (named: readonly { name: string }[]): number =>
+  Math.min(44, Math.max(16, ...named.map(({ name }) => name.length + 2)));
+
 export const columnWidths = (...widths: number[]): Worksheet['columns'] => widths.map((width) => ({ width }));

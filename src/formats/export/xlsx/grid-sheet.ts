@@ -13,7 +13,7 @@ import type { DayEntry } from '../day-entries';
 import { inSteps, stageOf } from '../in-steps';
 import type { Roster } from '../roster';
 import { rosterWeeks, type RosterWeek, type WeekRow } from '../roster-weeks';
-import { columnWidths, dateCell, HEAD_STYLE, hoursCell, type Worksheet } from './cells';
+import { columnWidths, dateCell, HEAD_STYLE, hoursCell, widthForNames, type Worksheet } from './cells';
 
 const LINE_HEIGHT = 16;
 
@@ -84,7 +84,7 @@ export async function gridSheet(
   return {
     sheet: wording.t('exporting.roster'),
     data: rows.flat(),
-    columns: columnWidths(20, ...Array<number>(7).fill(dayWidth), 9),
+    columns: columnWidths(widthForNames(roster.employees), ...Array<number>(7).fill(dayWidth), 9),
     orientation: 'landscape',
     stickyColumnsCount: 1,
   };

@@ -6,7 +6,7 @@ import type { Wording } from '@/models/locale/wording';
 import { estimatePay } from '@/models/pay/estimate-pay';
 import { hasRate } from '@/models/pay/pay-terms';
 import type { Roster } from '../roster';
-import { columnWidths, HEAD_STYLE, type Worksheet } from './cells';
+import { columnWidths, HEAD_STYLE, widthForNames, type Worksheet } from './cells';
 import { amountColumns, categoryColumns, workColumns, type SummaryColumn } from './summary-columns';
 
 const COLUMN_LETTERS = 'BCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -58,7 +58,7 @@ export function summarySheet(
       [],
       ...notes.map((value) => [{ value, textColor: COLORS.light.secondary }]),
     ],
-    columns: columnWidths(22, ...columns.map(() => 14)),
+    columns: columnWidths(widthForNames(employees), ...columns.map(() => 14)),
     orientation: 'landscape',
     stickyRowsCount: 1,
     stickyColumnsCount: 1,

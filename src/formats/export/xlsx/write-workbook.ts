@@ -17,6 +17,7 @@ export async function writeWorkbook(
     await gridSheet(wording, roster, stageOf(report, 0.15, 0.4)),
     summarySheet(wording, roster, withAmounts),
   ];
+  // The library writes and zips in one go, so there is no progress to report after this.
   await report(0.5);
-  return new Uint8Array(await writeExcelFile(sheets).toArrayBuffer());
+  return new Uint8Array(await writeExcelFile(sheets, { fontFamily: 'Arial', fontSize: 10 }).toArrayBuffer());
 }

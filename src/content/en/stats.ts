@@ -1,1 +1,31 @@
-export default {} as const;
+export default {
+  period: 'Period',
+  hours: 'Hours',
+  soFar: '{{hours}} worked so far',
+  shifts: 'Shifts',
+  restDays: 'Rest days',
+  empty: 'No shifts in this period. Plan some and their hours appear here.',
+  yearLocked: 'With Pro you see the whole year: hours, overtime and rest days, month by month.',
+  unlock: 'Unlock yearly statistics',
+  hoursPer: {
+    day: 'Hours per day',
+    month: 'Hours per month',
+  },
+  tapBar: 'Tap a bar for its hours',
+  overtimeShare: '{{hours}} overtime',
+  showList: 'Show as a list',
+  showChart: 'Show as a chart',
+  timeAccount: 'Time account',
+  target: 'Target',
+  balance: 'Balance',
+  targetMeans: 'The target is the contract’s hours, less holidays and leave.',
+  plannedWeeksOnly: 'Only planned weeks count ({{range}}).',
+  workload: 'Balance against contract',
+  sharing: 'Nights, weekends and holidays',
+  unsocial: {
+    nights: 'Nights',
+    weekends: 'Sat, Sun',
+    holidays: 'Holidays',
+  },
+  byTemplate: 'Hours by template',
+} as const;

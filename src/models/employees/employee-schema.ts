@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { availabilitySchema } from '../availability/availability-schema';
 import { colorField, idField, numberField, optionalField, weekdayField } from '../fields';
 import { payTermsSchema } from '../pay/pay-terms-schema';
-import { CONTRACT_BOUNDS, MONDAY_TO_FRIDAY } from './employee';
+import { CONTRACT_BOUNDS, MONDAY_TO_FRIDAY, OVERTIME_BASES } from './employee';
 
 export const employeeSchema = v.object({
   id: idField,
@@ -14,7 +14,7 @@ export const employeeSchema = v.object({
   archived: v.boolean(),
   isSelf: v.boolean(),
   workDays: v.optional(v.pipe(v.array(weekdayField), v.nonEmpty()), MONDAY_TO_FRIDAY),
-  overtimeBasis: v.optional(v.picklist(['day', 'week']), 'day'),
+  overtimeBasis: v.optional(v.picklist(OVERTIME_BASES), 'day'),
   /** Days added to a year's allowance, by year. */
   vacationCarryOver: v.optional(
     v.record(v.pipe(v.string(), v.regex(/^\d{4}$/)), numberField(CONTRACT_BOUNDS.carryOver)),

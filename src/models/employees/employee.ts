@@ -5,6 +5,7 @@ import type { Employee } from './employee-schema';
 
 export const MONDAY_TO_FRIDAY: Weekday[] = [1, 2, 3, 4, 5];
 export const DEFAULT_DAILY_HOURS = 8;
+export const OVERTIME_BASES = ['day', 'week'] as const;
 
 export const CONTRACT_BOUNDS = {
   dailyHours: { min: 0, max: 24 },
@@ -13,13 +14,16 @@ export const CONTRACT_BOUNDS = {
   carryOver: { min: -366, max: 366 },
 };
 
+export const fullWeekOf = (dailyHours: number): number =>
+  (hoursToMinutes(dailyHours) * MONDAY_TO_FRIDAY.length) / 60;
+
 export function newEmployee(id: string, name: string, dailyHours: number = DEFAULT_DAILY_HOURS): Employee {
   return {
     id,
     name,
     colorHex: PALETTE.blue,
     contractedHoursDay: dailyHours,
-    weeklyHours: (hoursToMinutes(dailyHours) * MONDAY_TO_FRIDAY.length) / 60,
+    weeklyHours: fullWeekOf(dailyHours),
     vacationDaysYear: 20,
     archived: false,
     isSelf: false,

@@ -20,6 +20,8 @@ export type Payslip = { lines: Record<PayCategory, PayLine>; cents: number };
 export type EmployeePay = Payslip & { employee: Employee };
 export type PayEstimate = { employees: EmployeePay[]; total: Payslip };
 
+export const unratedMinutes = ({ lines }: Payslip): number => lines.base.minutes - lines.base.ratedMinutes;
+
 function payslipOf(lineOf: (category: PayCategory) => PayLine): Payslip {
   const entries = PAY_CATEGORIES.map((category) => [category, lineOf(category)] as const);
   return {

@@ -24,6 +24,12 @@ export const payTermsOf = ({ pay }: Employee): PayTerms => pay ?? NO_PAY;
 /** Nothing about pay is shown until someone has a rate. */
 export const hasRate = (employee: Employee): boolean => payTermsOf(employee).rates.length > 0;
 
+/** The night window comes along. The employee's own rates stay. */
+export const withPremiumsOf = (terms: PayTerms, employee: Employee): Employee => ({
+  ...employee,
+  pay: { ...terms, rates: payTermsOf(employee).rates },
+});
+
 export const percentOf = (terms: PayTerms, premium: Premium): number => terms[`${premium}Pct`];
 
 /** The hourly rate in force on the date. There is none before the first one starts. */

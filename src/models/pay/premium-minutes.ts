@@ -9,6 +9,7 @@ import type { PayTerms } from './pay-terms-schema';
 
 // Intervals here count minutes from the midnight that begins the shift's date.
 const CLOCK_CHANGE_MINUTE = minuteOfDay('02:00');
+const NIGHT_WORK_MINUTES = 180;
 const WEEKEND_PREMIUMS: Partial<Record<Weekday, Premium>> = { 6: 'saturday', 7: 'sunday' };
 
 function onTheClock(times: Times): Interval {
@@ -28,6 +29,9 @@ function nightMinutes(part: Interval, { nightFrom, nightTo }: PayTerms): number 
     sharedMinutes(part, from + MINUTES_PER_DAY, length)
   );
 }
+
+export const isNightWork = (shift: Times, terms: PayTerms): boolean =>
+  nightMinutes(onTheClock(shift), terms) >= NIGHT_WORK_MINUTES;
 
 /** The higher of holiday and weekend. A tie counts as a holiday. */
 function dayPremium(date: IsoDate, terms: PayTerms, holidays: readonly Holiday[]): Premium | undefined {

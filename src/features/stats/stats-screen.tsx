@@ -1,0 +1,56 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmployeeFilter } from '@/components/employees/employee-filter';
+import { SwipeArea } from '@/components/grid/swipe-area';
+import { PeriodPager } from '@/components/period/period-pager';
+import { offerPro, useIsAllowed } from '@/components/pro/pro-gate';
+import { TabScreen } from '@/components/screen';
+import { useAddressState } from '@/components/use-address-state';
+import { EmptyState } from '@/design-system/empty-state';
+import { Segmented } from '@/design-system/segmented';
+import type { IsoDate } from '@/models/dates/iso-date';
+import { stepPeriod } from '@/models/dates/period';
+import { findById } from '@/models/lists';
+import { useAppSelector, useToday } from '@/store/hooks';
+import { selectVisibleEmployees } from '@/store/selectors';
+import { PeriodStats } from './period-stats';
+import { addressOf, periodAt, STATS_UNITS, type StatsUnit } from './stats-period';
+
+export default function StatsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [address, changeAddress] = useAddressState<StatsUnit | 'employee'>();
+  const { unit, date } = periodAt(address, useToday());
+  const chosen = findById(useAppSelector(selectVisibleEmployees), address.employee);
+  const isLocked = !useIsAllowed('yearlyStats') && unit === 'year';
+  const show = (other: IsoDate): void => changeAddress(addressOf({ unit, date: other }));
+
+  return (
+    <TabScreen
+      title={t('screens.stats')}
+      actions={<EmployeeFilter value={chosen?.id} onChange={(employee) => changeAddress({ employee })} />}
+    >
+      <SwipeArea onSwipe={(steps) => show(stepPeriod(date, unit, steps))} style={styles.body}>
+        <Segmented
+          label={t('stats.period')}
+          options={STATS_UNITS.map((value) => ({ value, label: t(`common.${value}`) }))}
+          value={unit}
+          onChange={(other) => changeAddress(addressOf({ unit: other, date }))}
+        />
+        <PeriodPager unit={unit} date={date} onChange={show} />
+        {isLocked ? (
+          <EmptyState
+            glyph={Lock}
+            message={t('stats.yearLocked')}
+            actions={[{ label: t('stats.unlock'), onPress: () => offerPro('yearlyStats') }]}
+          />
+        ) : (
+          <PeriodStats unit={unit} date={date} employee={chosen} />
+        )}
+      </SwipeArea>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { flexGrow: 1 } });

@@ -1,5 +1,6 @@
 import { datesIn, type DateRange } from '@/models/dates/date-range';
 import type { IsoDate } from '@/models/dates/iso-date';
+import { activeEmployees, visibleEmployees } from '@/models/employees/employee';
 import type { Employee } from '@/models/employees/employee-schema';
 import { findById, sumBy } from '@/models/lists';
 import type { PlannerData } from '@/models/planner-data';
@@ -57,16 +58,28 @@ export function buildRoster(data: PlannerData, range: DateRange, employees: read
   return roster;
 }
 
-export function rosterOf(roster: Roster, employee: Employee): Roster {
-  const isOwn = (place: Place): boolean => place.employee === employee;
+/** Takes in an archived person only where the range holds something of theirs. */
+export function everyonesRoster(data: PlannerData, range: DateRange): Roster {
+  const { teamMode } = data.settings;
+  const roster = buildRoster(data, range, visibleEmployees(data.employees, teamMode));
+  const listed = new Set(activeEmployees(data.employees, teamMode));
+  for (const { employee } of [...roster.shifts, ...roster.absences]) listed.add(employee);
+  return { ...roster, employees: roster.employees.filter((employee) => listed.has(employee)) };
+}
+
+export function narrowedTo(roster: Roster, employeeIds: readonly string[]): Roster {
+  const ids = new Set(employeeIds);
+  const isTheirs = ({ employee }: Place): boolean => ids.has(employee.id);
   return {
     ...roster,
-    employees: [employee],
-    shifts: roster.shifts.filter(isOwn),
-    leftOut: roster.leftOut.filter(isOwn),
-    absences: roster.absences.filter(isOwn),
+    employees: roster.employees.filter(({ id }) => ids.has(id)),
+    shifts: roster.shifts.filter(isTheirs),
+    leftOut: roster.leftOut.filter(isTheirs),
+    absences: roster.absences.filter(isTheirs),
   };
 }
+
+export const hasNotes = ({ shifts }: Roster): boolean => shifts.some(({ shift }) => shift.note);
 
 export const minutesOf = (parts: readonly { minutes: number }[]): number =>
   sumBy(parts, ({ minutes }) => minutes);

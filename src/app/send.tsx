@@ -1,0 +1,3 @@
+import { deferred } from '@/design-system/deferred';
+
+export default deferred(async () => ({ default: (await import('@/features/export/screens')).SendScreen }));

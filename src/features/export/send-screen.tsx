@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PushedScreen } from '@/components/screen';
+import { Button } from '@/design-system/button';
+import { Footnote, RowGroup } from '@/design-system/card';
+import { CheckRow } from '@/design-system/row';
+import { buildRoster, everyonesRoster, hasNotes, isEmptyRoster } from '@/formats/export/roster';
+import { findById } from '@/models/lists';
+import { useAppSelector, useData } from '@/store/hooks';
+import { selectVisibleEmployees } from '@/store/selectors';
+import { isExportable, type QuickRange } from './export-range';
+import { NothingPlanned } from './nothing-planned';
+import { RangeChoice } from './range-choice';
+import { RecipientList } from './recipient-list';
+import { RecipientPreview } from './recipient-preview';
+import { useAddressRange } from './use-address-range';
+import { useExport } from './use-export';
+
+const QUICK_RANGES: QuickRange[] = ['thisWeek', 'nextWeek', 'thisMonth', 'nextMonth'];
+
+export function SendScreen(): ReactNode {
+  const { t } = useTranslation();
+  const data = useData();
+  const address = useLocalSearchParams<{ employee?: string }>();
+  const employee = findById(useAppSelector(selectVisibleEmployees), address.employee);
+  const [range, setRange] = useAddressRange('week');
+  const [withNotes, setWithNotes] = useState(false);
+  const exporter = useExport({ withNotes });
+  const { running, sendFile, sendText } = exporter;
+
+  const roster =
+    isExportable(range) && (employee ? buildRoster(data, range, [employee]) : everyonesRoster(data, range));
+  const hasPlans = roster && !isEmptyRoster(roster);
+
+  const actions = employee && hasPlans && (
+    <>
+      {sendText && (
+        <Button
+          kind="secondary"
+          compact
+          glyph={MessageSquareText}
+          label={t('exporting.send.text')}
+          onPress={() => sendText(roster)}
+        />
+      )}
+      <Button
+        glyph={Send}
+        label={t('exporting.send.file')}
+        busy={!!running}
+        disabled={roster.shifts.length === 0}
+        testID="send-shiftfile"
+        onPress={() => sendFile('shiftfile', roster)}
+      />
+    </>
+  );
+
+  return (
+    <PushedScreen title={t('exporting.send.title')} footer={actions}>
+      <RangeChoice choices={QUICK_RANGES} value={range} onChange={setRange} />
+      {roster && !hasPlans && <NothingPlanned range={range} />}
+      {hasPlans && (
+        <>
+          {hasNotes(roster) && (
+            <RowGroup>
+              <CheckRow title={t('exporting.send.withNotes')} value={withNotes} onChange={setWithNotes} />
+            </RowGroup>
+          )}
+          {employee ? (
+            <RecipientPreview employee={employee} roster={roster} withNotes={withNotes} />
+          ) : (
+            <RecipientList key={range.from + range.to} roster={roster} exporter={exporter} />
+          )}
+          <Footnote>{t('exporting.send.explanation')}</Footnote>
+        </>
+      )}
+    </PushedScreen>
+  );
+}

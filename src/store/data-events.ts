@@ -5,7 +5,6 @@ import type { Holiday } from '@/models/holidays/holiday-schema';
 import type { Note } from '@/models/notes/note-schema';
 import type { WeeklyPattern } from '@/models/patterns/pattern-schema';
 import type { PlannerData } from '@/models/planner-data';
-import type { Rotation } from '@/models/rotations/rotation-schema';
 import type { Settings } from '@/models/settings/settings-schema';
 import type { TemplateDeletion } from '@/models/templates/template-changes';
 import type { ShiftTemplate } from '@/models/templates/template-schema';
@@ -18,7 +17,6 @@ export const templatesSaved = createAction<ShiftTemplate[]>('edit/templatesSaved
 export const templateDeleted = createAction<TemplateDeletion>('edit/templateDeleted');
 export const patternSaved = createAction<WeeklyPattern>('edit/patternSaved');
 export const patternDeleted = createAction<string>('edit/patternDeleted');
-export const rotationSaved = createAction<Rotation>('edit/rotationSaved');
 export const rotationDeleted = createAction<string>('edit/rotationDeleted');
 export const timeOffSaved = createAction<TimeOff>('edit/timeOffSaved');
 export const timeOffDeleted = createAction<string>('edit/timeOffDeleted');

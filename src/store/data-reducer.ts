@@ -26,7 +26,6 @@ const HANDLERS = new Map([
   on(events.templatesSaved, ({ templates }, saved) => ({ templates: upsert(templates, saved) })),
   on(events.patternSaved, ({ patterns }, saved) => ({ patterns: upsert(patterns, [saved]) })),
   on(events.patternDeleted, ({ patterns }, id) => ({ patterns: without(patterns, id) })),
-  on(events.rotationSaved, ({ rotations }, saved) => ({ rotations: upsert(rotations, [saved]) })),
   on(events.rotationDeleted, ({ rotations }, id) => ({ rotations: without(rotations, id) })),
   on(events.timeOffSaved, ({ timeOff }, saved) => ({ timeOff: upsert(timeOff, [saved]) })),
   on(events.timeOffDeleted, ({ timeOff }, id) => ({ timeOff: without(timeOff, id) })),

@@ -19,7 +19,7 @@ const INKS: Record<Badge['kind'], ColorRole> = {
 const FADED_ALPHA = '4D';
 
 type BadgeProps = {
-  badge: Badge;
+  badge: Omit<Badge, 'spoken'>;
   /** A `line` shares its cell, and shows its icon only where the text leaves room. */
   shape?: 'block' | 'line' | 'icon';
   /** For days that belong to another month. */

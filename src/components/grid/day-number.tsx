@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/design-system/text';
 import { themedStyles } from '@/design-system/theme';
 import type { ColorRole } from '@/design-system/tokens';
+import { weekdaysFrom, type WeekStart } from '@/models/dates/date-range';
 import { dayOfMonth, weekdayOf, type IsoDate } from '@/models/dates/iso-date';
 import { isHoliday } from '@/models/holidays/holiday';
 import { useAppSelector, useFormat, useToday } from '@/store/hooks';
@@ -41,7 +42,21 @@ export function DayHeading({ date }: { date: IsoDate }): ReactNode {
   );
 }
 
+export function WeekdayNames({ weekStart }: { weekStart: WeekStart }): ReactNode {
+  const format = useFormat();
+  return (
+    <View aria-hidden style={useStyles().weekdays}>
+      {weekdaysFrom(weekStart).map((weekday) => (
+        <Text key={weekday} variant="cell" color="tertiary" centered grow>
+          {format.weekday(weekday, 'weekdayShort')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
+  weekdays: { flexDirection: 'row', paddingVertical: 5 },
   number: { alignSelf: 'center', minWidth: 26, textAlign: 'center' },
   today: { backgroundColor: colors.success, borderRadius: 9, overflow: 'hidden' },
   heading: { alignItems: 'center', gap: 3, paddingBottom: 4 },

@@ -21,8 +21,8 @@ import { calendarEmployeeChosen, shiftEditorOpened } from '@/store/screen-slice'
 import { selectActiveEmployees, selectSelf, selectTeamMode } from '@/store/selectors';
 import { CalendarCard } from './calendar-card';
 import { CALENDAR_VIEWS } from './calendar-scope';
-import { PlanningSheet } from './planning-sheet';
-import { useAndroidBack } from './use-android-back';
+import { PlanningSheet } from '@/components/planning-sheet';
+import { useAndroidBack } from '@/components/use-android-back';
 
 function selectShownEmployeeId(state: RootState): string | undefined {
   const { calendarEmployeeId, isPainting } = state.screen;

@@ -1,8 +1,9 @@
-import { Activity, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DayGrid, type StrokeHandler } from '@/components/grid/day-grid';
+import { WeekdayNames } from '@/components/grid/day-number';
+import { NeighbourPages } from '@/components/grid/neighbour-pages';
 import { useWording } from '@/components/use-wording';
-import { Text } from '@/design-system/text';
 import { themedStyles } from '@/design-system/theme';
 import { space } from '@/design-system/tokens';
 import {
@@ -10,7 +11,6 @@ import {
   datesIn,
   monthOf,
   monthRange,
-  weekdaysFrom,
   weeksIn,
   type IsoMonth,
   type WeekStart,
@@ -45,33 +45,26 @@ function MonthPage({ scope, actions, month }: PageProps & { month: IsoMonth }): 
   ));
 }
 
-/** The months on either side are drawn unseen while the app is idle, so that paging only has to show them. */
 export function MonthView({ scope, actions, date, isShowing, onStroke }: Props): ReactNode {
   const styles = useStyles();
-  const { format } = useWording();
+
   const { weekStart } = scope.data.settings;
-  const months = [-1, 0, 1].map((step) => monthOf(addMonths(date, step)));
 
   return (
     <View style={[styles.month, !isShowing && styles.hidden]}>
-      <View aria-hidden style={styles.weekdays}>
-        {weekdaysFrom(weekStart).map((weekday) => (
-          <Text key={weekday} variant="cell" color="tertiary" centered grow>
-            {format.weekday(weekday, 'weekdayShort')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayNames weekStart={weekStart} />
       <DayGrid
         dates={rowsOf(monthOf(date), weekStart).flat()}
         onHold={actions.onHold}
         onStroke={onStroke}
         style={styles.grid}
       >
-        {months.map((month) => (
-          <Activity key={month} mode={month === monthOf(date) ? 'visible' : 'hidden'}>
-            <MonthPage scope={scope} actions={actions} month={month} />
-          </Activity>
-        ))}
+        <NeighbourPages
+          before={monthOf(addMonths(date, -1))}
+          current={monthOf(date)}
+          after={monthOf(addMonths(date, 1))}
+          draw={(month) => <MonthPage scope={scope} actions={actions} month={month} />}
+        />
       </DayGrid>
     </View>
   );
@@ -80,7 +73,6 @@ export function MonthView({ scope, actions, date, isShowing, onStroke }: Props):
 const useStyles = themedStyles((colors) => ({
   month: { flexGrow: 1, paddingHorizontal: 5, paddingBottom: space.sm },
   hidden: { display: 'none' },
-  weekdays: { flexDirection: 'row', paddingVertical: 5 },
   grid: { flexGrow: 1 },
   week: { flexGrow: 1, flexBasis: 68, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.line },
   tallWeek: { flexBasis: 84 },

@@ -7,7 +7,7 @@ import { ask, confirm } from '@/design-system/dialog';
 import { Row } from '@/design-system/row';
 import { Sheet } from '@/design-system/sheet';
 import { Text } from '@/design-system/text';
-import { applyChanges, type ChangeSet } from '@/models/changes/change-set';
+import type { ChangeSet } from '@/models/changes/change-set';
 import { handOver, swap } from '@/models/changes/hand-over';
 import { counts, plannedShiftsOn } from '@/models/day-plan';
 import type { Employee } from '@/models/employees/employee-schema';
@@ -15,7 +15,6 @@ import type { Shift } from '@/models/shifts/shift-schema';
 import { leaveInSlot } from '@/models/time-off/absence';
 import { useAppSelector, useData } from '@/store/hooks';
 import { selectActiveEmployees } from '@/store/selectors';
-import { overlapWarning } from './use-shift-actions';
 
 type Props = { shift: Shift; onDone: (changes: ChangeSet, message: string) => void; onClose: () => void };
 
@@ -37,14 +36,10 @@ export function HandOverSheet({ shift, onDone, onClose }: Props): ReactNode {
     if (!outcome) return;
 
     const changes = (outcome === 'swapped' ? swap : handOver)(data.shifts, shift, id);
-    const after = applyChanges(data, changes);
-    const overlap = changes.add.map((moved) => overlapWarning(wording, after, moved)).find(Boolean);
-    const message = leaveInSlot(data.timeOff, { employeeId: id, date: shift.date })
-      ? t('shift.onLeave')
-      : overlap;
+    const isOnLeave = leaveInSlot(data.timeOff, { employeeId: id, date: shift.date });
     if (
-      message &&
-      !(await confirm({ title: t('shift.swapOrHandOver'), message, label: t('shift.saveAnyway') }))
+      isOnLeave &&
+      !(await confirm({ title: name, message: t('shift.onLeave'), label: t('shift.saveAnyway') }))
     )
       return;
     onDone(changes, t(`shift.${outcome}`, { name }));

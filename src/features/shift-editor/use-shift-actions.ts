@@ -1,13 +1,9 @@
 import { confirmIfWholeDay } from '@/components/fields/work-time-fields';
+import { confirmIfOverlapping } from '@/components/overlap-warning';
 import { useCommit } from '@/components/use-commit';
 import { useWording } from '@/components/use-wording';
-import { confirm } from '@/design-system/dialog';
 import type { ChangeSet } from '@/models/changes/change-set';
 import { stepPeriod } from '@/models/dates/period';
-import { lookOfShift } from '@/models/day-plan';
-import { shiftName, type Wording } from '@/models/locale/wording';
-import type { PlannerData } from '@/models/planner-data';
-import { overlapsOf } from '@/models/shifts/overlap';
 import { copyOfShift } from '@/models/shifts/shift';
 import type { Shift } from '@/models/shifts/shift-schema';
 import { changesApplied } from '@/store/data-events';
@@ -16,20 +12,8 @@ import { useData, usePorts } from '@/store/hooks';
 type ShiftActions = {
   save: (shift: Shift, original?: Shift) => Promise<void>;
   duplicate: (shift: Shift, original: Shift) => Promise<void>;
-  finish: (changes: ChangeSet, message: string) => void;
+  finish: (changes: ChangeSet, message: string) => Promise<void>;
 };
-
-export function overlapWarning(wording: Wording, data: PlannerData, shift: Shift): string | undefined {
-  const [other] = overlapsOf(data, shift);
-  return (
-    other &&
-    wording.t('shift.overlap', {
-      name: shiftName(wording, lookOfShift(data.templates, other)),
-      date: wording.format.date(other.date, 'short'),
-      times: wording.format.times(other),
-    })
-  );
-}
 
 export function useShiftActions(onClose: () => void): ShiftActions {
   const wording = useWording();
@@ -38,33 +22,25 @@ export function useShiftActions(onClose: () => void): ShiftActions {
   const data = useData();
   const commit = useCommit();
 
-  function finish(changes: ChangeSet, message: string): void {
+  async function finish(changes: ChangeSet, message: string): Promise<void> {
+    if (!(await confirmIfOverlapping(wording, data, changes))) return;
     onClose();
     commit(changesApplied(changes), message);
-  }
-
-  async function isConfirmed(shift: Shift): Promise<boolean> {
-    const message = overlapWarning(wording, data, shift);
-    if (!(await confirmIfWholeDay(t, shift))) return false;
-    return !message || confirm({ title: t('shift.overlapTitle'), message, label: t('shift.saveAnyway') });
   }
 
   return {
     finish,
     async save(shift, original) {
-      if (await isConfirmed(shift))
-        finish({ add: [shift], remove: original ? [original] : [] }, t('shift.saved'));
+      if (await confirmIfWholeDay(t, shift))
+        await finish({ add: [shift], remove: original ? [original] : [] }, t('shift.saved'));
     },
     // To the date or person chosen in the form, or else to the next day.
-    async duplicate(shift, original) {
-      const wasMoved = shift.date !== original.date || shift.employeeId !== original.employeeId;
+    duplicate(shift, original) {
+      const { employeeId, note } = shift;
+      const wasMoved = shift.date !== original.date || employeeId !== original.employeeId;
       const date = wasMoved ? shift.date : stepPeriod(shift.date, 'day', 1);
-      const copy = {
-        ...copyOfShift(newId(), shift, { employeeId: shift.employeeId, date }),
-        ...(shift.note && { note: shift.note }),
-      };
-      if (await isConfirmed(copy))
-        finish({ add: [copy], remove: [] }, t('shift.duplicated', { date: format.date(date, 'short') }));
+      const copy = { ...copyOfShift(newId(), shift, { employeeId, date }), ...(note && { note }) };
+      return finish({ add: [copy], remove: [] }, t('shift.duplicated', { date: format.date(date, 'short') }));
     },
   };
 }

@@ -31,7 +31,7 @@ export function PlanningSheet({ date, employeeId, onClose }: Props): ReactNode {
             glyph={Repeat}
             title={t('screens.patterns')}
             caption={t('patterns.caption')}
-            onPress={goTo('/patterns')}
+            onPress={goTo({ pathname: '/patterns', params })}
           />
         ) : (
           <>
@@ -45,7 +45,7 @@ export function PlanningSheet({ date, employeeId, onClose }: Props): ReactNode {
               glyph={Repeat}
               title={t('rotations.title')}
               caption={t('rotations.caption')}
-              onPress={goTo('/patterns/presets')}
+              onPress={goTo({ pathname: '/patterns/presets', params })}
             />
           </>
         )}

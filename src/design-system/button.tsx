@@ -12,6 +12,7 @@ const INKS = {
   muted: 'text',
   plain: 'text',
   link: 'accent',
+  warning: 'warning',
   danger: 'danger',
 } satisfies Record<string, ColorRole>;
 
@@ -93,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.muted, borderWidth: 1, borderColor: colors.controlBorder },
   muted: { backgroundColor: colors.muted },
+  warning: { backgroundColor: colors.warningSoft },
   danger: { backgroundColor: colors.dangerSoft },
   plain: {},
   link: {},

@@ -83,6 +83,7 @@ export const TYPE = {
   captionBold: { font: FONTS.bold, size: 13, line: 18, spacing: 0, maxScale: 2 },
   // For grids and bars, whose columns cannot grow.
   cellNumber: { font: FONTS.bold, size: 15, line: 21, spacing: 0, maxScale: 1.3 },
+  cellName: { font: FONTS.bold, size: 14, line: 16, spacing: -0.2, maxScale: 1.15 },
   cell: { font: FONTS.bold, size: 11, line: 14, spacing: 0, maxScale: 1.15 },
 } as const;
 

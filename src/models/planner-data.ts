@@ -20,6 +20,10 @@ export const EMPTY_DATA: PlannerData = {
   rotations: [],
 };
 
+/** Nothing is planned, and there is nothing to plan with. */
+export const isBlank = ({ templates, shifts }: PlannerData): boolean =>
+  templates.length === 0 && Object.keys(shifts).length === 0;
+
 export function toDocument(data: PlannerData): PlannerDocument {
   return { schemaVersion: SCHEMA_VERSION, ...data, shifts: allShifts(data.shifts) };
 }

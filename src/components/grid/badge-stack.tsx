@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { badgeColors } from '@/design-system/badge-colors';
 import { Icon } from '@/design-system/icon';
@@ -43,7 +43,7 @@ export function BadgeView({
   return (
     <View style={[styles[shape], styles[kind], fill, overlaps && styles.overlapping, style]}>
       {!(isCrowded && isTime) && <Icon glyph={GLYPHS[icon]} size={shape === 'line' ? 11 : 17} ink={ink} />}
-      {shape !== 'icon' && !(isCrowded && !isTime) && (
+      {shape !== 'icon' && text !== '' && !(isCrowded && !isTime) && (
         <Text
           numberOfLines={1}
           maxFontSizeMultiplier={TYPE.cell.maxScale}
@@ -63,7 +63,8 @@ export function BadgeView({
 
 type StackProps = { badges: readonly Badge[]; room: number; faded?: boolean };
 
-function Stack({ badges, room, faded }: StackProps): ReactNode {
+/** Fills a cell with at most `room` lines. */
+export function BadgeStack({ badges, room, faded }: StackProps): ReactNode {
   const styles = useStyles();
   const shown = badges.length > room ? badges.slice(0, room - 1) : badges;
   // Leave keeps most of the cell over the shift that it displaced.
@@ -88,9 +89,6 @@ function Stack({ badges, room, faded }: StackProps): ReactNode {
     </>
   );
 }
-
-/** Fills a cell with at most `room` lines. An edit redraws only the cells whose content it changed. */
-export const BadgeStack = memo(Stack, (before, after) => JSON.stringify(before) === JSON.stringify(after));
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 

@@ -1,1 +1,22 @@
-export default {} as const;
+export default {
+  isOff: 'Team mode lets you plan a week for several people at once.',
+  turnOn: 'Turn on team mode',
+  importRoster: 'Import a roster',
+  send: 'Send the week',
+  addPeople: 'Add your team',
+  hoursOf: '{{name}}: {{worked}} of {{contract}}',
+  cover: 'Cover',
+  covered: 'fully covered',
+  short_one: '{{name}} needs {{count}} more',
+  short_other: '{{name}} needs {{count}} more',
+  editShift: 'Edit {{name}}',
+  secondShift: 'Add another',
+  otherTimes: 'Other times',
+  clearDay: 'Clear the day',
+  warnings_one: '{{count}} warning',
+  warnings_other: '{{count}} warnings',
+  fill_zero: 'Auto-fill',
+  fill_one: 'Fill {{count}} open shift',
+  fill_other: 'Fill {{count}} open shifts',
+  setCover: 'Set cover to auto-fill',
+} as const;

@@ -15,6 +15,7 @@ import { Column, Inline } from '@/design-system/layout';
 import { Segmented } from '@/design-system/segmented';
 import { isIsoDate, type IsoDate } from '@/models/dates/iso-date';
 import { findById } from '@/models/lists';
+import { isBlank } from '@/models/planner-data';
 import { useAppDispatch, useAppSelector, useToday } from '@/store/hooks';
 import type { RootState } from '@/store/root-reducer';
 import { calendarEmployeeChosen, shiftEditorOpened } from '@/store/screen-slice';
@@ -75,7 +76,7 @@ export default function CalendarScreen(): ReactNode {
   return (
     <>
       <TabScreen wide title={t(isPainting ? 'calendar.tapDays' : 'screens.calendar')} actions={actions}>
-        {!hasTemplates && Object.keys(data.shifts).length === 0 && (
+        {isBlank(data) && (
           <StarterTemplates
             moreActions={[
               { label: t('calendar.chooseRotation'), onPress: () => router.push('/patterns/presets') },

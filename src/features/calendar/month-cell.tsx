@@ -1,9 +1,9 @@
 import Star from 'lucide-react-native/icons/star';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BadgeStack } from '@/components/grid/badge-stack';
 import { DayNumber, type DayMood } from '@/components/grid/day-number';
-import { GridCell } from '@/components/grid/grid-cell';
+import { GridCell, memoByContent } from '@/components/grid/grid-cell';
 import { Icon } from '@/design-system/icon';
 import { themedStyles } from '@/design-system/theme';
 import { radius, space } from '@/design-system/tokens';
@@ -42,8 +42,7 @@ function Cell({ day, isOutside, holdLabel, actions }: Props): ReactNode {
   );
 }
 
-/** Compared by content, which `actions` is not part of: its handlers keep their identity. */
-export const MonthCell = memo(Cell, (before, after) => JSON.stringify(before) === JSON.stringify(after));
+export const MonthCell = memoByContent(Cell);
 
 const useStyles = themedStyles((colors) => ({
   cell: {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { UpgradeHost } from '@/components/pro/upgrade-host';
+import { ReminderTapHost } from '@/components/reminders/reminder-tap-host';
 import { FirstRunScreen } from '@/features/first-run/first-run-screen';
 import { RootLayout } from '@/features/navigation/root-layout';
 import { ShiftEditorHost } from '@/features/shift-editor/shift-editor-host';
@@ -9,6 +10,7 @@ export default function Layout(): ReactNode {
     <RootLayout firstRun={<FirstRunScreen />}>
       <ShiftEditorHost />
       <UpgradeHost />
+      <ReminderTapHost />
     </RootLayout>
   );
 }

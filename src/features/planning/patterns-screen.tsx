@@ -11,6 +11,7 @@ import { EmptyState } from '@/design-system/empty-state';
 import { dotted } from '@/models/locale/formatters';
 import { activeFollowers, plannedUntil } from '@/models/rotations/rotation';
 import { useData } from '@/store/hooks';
+import { CycleStrip } from './cycle-strip';
 
 export default function PatternsScreen(): ReactNode {
   const { t, format } = useWording();

@@ -5,6 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { EmployeeField } from '@/components/employees/employee-fields';
 import { DateField } from '@/components/fields/date-time-fields';
 import { WorkTimeFields } from '@/components/fields/work-time-fields';
+import { ReminderPermissionBanner } from '@/components/reminders/reminder-permission-banner';
+import { ShiftReminderSwitch } from '@/components/reminders/shift-reminder-switch';
 import { TemplateTile, TileGrid } from '@/components/template-tiles';
 import { useDraft } from '@/components/use-draft';
 import { useWording } from '@/components/use-wording';
@@ -121,6 +123,8 @@ export function ShiftEditor({
         value={draft.note}
         onChange={(note) => edit({ note })}
       />
+      <ShiftReminderSwitch shift={draft} onChange={(remind) => edit({ remind })} />
+      {!draft.isRest && <ReminderPermissionBanner />}
       {teamMode && original && !original.isRest && !hasChanges && (
         <Button
           glyph={ArrowLeftRight}

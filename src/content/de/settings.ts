@@ -26,7 +26,6 @@ export default {
   yourData: 'Deine Daten',
   about: 'Rotalark {{version}}. Deine Daten bleiben auf diesem Gerät, solange du keine Datei teilst.',
   reminders: 'Erinnerungen',
-  remindersOn: '{{lead}} vor der Schicht',
   remindersOff: 'Aus',
   rules: 'Arbeitszeitregeln',
   rulesCaption: 'Hinweise zu Ruhezeit und langen Wochen',

@@ -24,7 +24,6 @@ export default {
   yourData: 'Your data',
   about: 'Rotalark {{version}}. Your data stays on this device unless you share a file.',
   reminders: 'Reminders',
-  remindersOn: '{{lead}} before a shift',
   remindersOff: 'Off',
   rules: 'Working-time rules',
   rulesCaption: 'Warnings about rest and long weeks',

@@ -26,7 +26,6 @@ export default {
   yourData: 'Tus datos',
   about: 'Rotalark {{version}}. Tus datos se quedan en este dispositivo salvo que compartas un archivo.',
   reminders: 'Recordatorios',
-  remindersOn: '{{lead}} antes del turno',
   remindersOff: 'Desactivados',
   rules: 'Reglas de jornada',
   rulesCaption: 'Avisos sobre descanso y semanas largas',

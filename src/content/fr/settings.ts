@@ -26,7 +26,6 @@ export default {
   yourData: 'Vos données',
   about: 'Rotalark {{version}}. Vos données restent sur cet appareil, sauf si vous partagez un fichier.',
   reminders: 'Rappels',
-  remindersOn: '{{lead}} avant le poste',
   remindersOff: 'Désactivés',
   rules: 'Règles de temps de travail',
   rulesCaption: 'Alertes sur le repos et les longues semaines',

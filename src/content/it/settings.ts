@@ -27,7 +27,6 @@ export default {
   about:
     'Rotalark {{version}}. I tuoi dati restano su questo dispositivo, a meno che tu non condivida un file.',
   reminders: 'Promemoria',
-  remindersOn: '{{lead}} prima del turno',
   remindersOff: 'Disattivati',
   rules: 'Regole sull’orario',
   rulesCaption: 'Avvisi su riposo e settimane lunghe',

@@ -7,11 +7,14 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useLastBackupCaption } from '@/components/backup/use-last-backup-caption';
 import { LinkRow } from '@/components/link-row';
+import { ReminderPermissionBanner } from '@/components/reminders/reminder-permission-banner';
+import { useReminderAccess } from '@/components/reminders/use-reminder-access';
 import { PushedScreen } from '@/components/screen';
 import { useWording } from '@/components/use-wording';
 import { Footnote, RowGroup, Section } from '@/design-system/card';
 import { SwitchRow } from '@/design-system/row';
 import { hoursToMinutes } from '@/models/dates/clock-time';
+import { leadName } from '@/models/reminders/lead-time';
 import { settingsChanged } from '@/store/data-events';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSelf, selectSettings } from '@/store/selectors';
@@ -21,7 +24,8 @@ import { ProSection } from './pro-section';
 export default function SettingsScreen(): ReactNode {
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
-  const { teamMode, remindersOn, reminderLeadMin } = useAppSelector(selectSettings);
+  const { teamMode, reminderLeadMin } = useAppSelector(selectSettings);
+  const { areOn } = useReminderAccess();
   const self = useAppSelector(selectSelf);
   const lastBackup = useLastBackupCaption();
   const daily = format.hours(hoursToMinutes(self.contractedHoursDay));
@@ -29,6 +33,7 @@ export default function SettingsScreen(): ReactNode {
 
   return (
     <PushedScreen title={t('screens.settings')}>
+      <ReminderPermissionBanner />
       <Section title={t('settings.work')}>
         <RowGroup>
           <LinkRow
@@ -41,11 +46,7 @@ export default function SettingsScreen(): ReactNode {
             href="/settings/reminders"
             glyph={Bell}
             title={t('settings.reminders')}
-            caption={
-              remindersOn
-                ? t('settings.remindersOn', { lead: format.duration(reminderLeadMin) })
-                : t('settings.remindersOff')
-            }
+            caption={areOn ? leadName({ t, format }, reminderLeadMin) : t('settings.remindersOff')}
           />
           <LinkRow
             href="/settings/rules"

@@ -1,3 +1,5 @@
 import { deferred } from '@/design-system/deferred';
 
-export default deferred(() => import('@/features/employees/contract-screen'));
+export default deferred(async () => ({
+  default: (await import('@/features/employees/editor-screens')).ContractScreen,
+}));

@@ -1,3 +1,5 @@
 import { deferred } from '@/design-system/deferred';
 
-export default deferred(() => import('@/features/employees/new-employee-screen'));
+export default deferred(async () => ({
+  default: (await import('@/features/employees/editor-screens')).NewEmployeeScreen,
+}));

@@ -58,7 +58,8 @@ export function dayFiguresIn(data: PlannerData, range: DateRange): (employee: Em
     let weekMinutes = 0;
     for (const { date, startsWeek, holiday, shiftsByEmployee, absentIds } of teamDays) {
       const shifts = shiftsByEmployee.get(employee.id) ?? [];
-      const worked = shifts.filter((shift) => isWorked(data.timeOff, shift));
+      const isAbsent = absentIds.includes(employee.id);
+      const worked = shifts.filter((shift) => (isAbsent ? isWorked(data.timeOff, shift) : !shift.isRest));
       const minutes = sumBy(worked, workedMinutes);
       weekMinutes = (startsWeek ? 0 : weekMinutes) + minutes;
       if (date < range.from) continue;
@@ -67,7 +68,7 @@ export function dayFiguresIn(data: PlannerData, range: DateRange): (employee: Em
         worked,
         minutes,
         overtimeMinutes: overtimeOf(employee, minutes, weekMinutes),
-        isRestDay: worked.length === 0 && (shifts.length > 0 || holiday || absentIds.includes(employee.id)),
+        isRestDay: worked.length === 0 && (shifts.length > 0 || holiday || isAbsent),
       });
     }
     return days;

@@ -1,17 +1,10 @@
-import { hoursToMinutes } from '../dates/clock-time';
-import { datesIn, intersection, weekRange, type DateRange } from '../dates/date-range';
-import { weekdayOf } from '../dates/iso-date';
+import { intersection, weekRange, type DateRange } from '../dates/date-range';
 import { visibleEmployees } from '../employees/employee';
 import type { Employee } from '../employees/employee-schema';
-import { isHoliday } from '../holidays/holiday';
-import { sumBy } from '../lists';
 import type { PlannerData } from '../planner-data';
-import { shiftsInSlot } from '../shifts/shift-months';
-import { workedMinutes } from '../shifts/shift-time';
-import { isDisplaced } from '../time-off/absence';
-import { countedLeaveDays } from '../time-off/leave-days';
 import type { EmployeeFigures } from './period-figures';
 import { firstShiftDate, lastShiftDate } from './planned-span';
+import { targetMinutes } from './target';
 
 /** In minutes. A day's share of the week can leave a fraction in the target and the deviation. */
 export type TimeAccount = {
@@ -38,21 +31,6 @@ function countedWeeks(
   return { from: weekRange(first, settings.weekStart).from, to: weekRange(last, settings.weekStart).to };
 }
 
-function targetIn(data: PlannerData, employee: Employee, range: DateRange): number {
-  let dayShares = datesIn(range).filter(
-    (date) => employee.workDays.includes(weekdayOf(date)) && !isHoliday(data.holidays, date),
-  ).length;
-  let displacedMinutes = 0;
-  for (const { date, amount } of countedLeaveDays(data, employee, range)) {
-    const displaced = shiftsInSlot(data.shifts, { employeeId: employee.id, date }).filter((shift) =>
-      isDisplaced(data.timeOff, shift),
-    );
-    if (displaced.length > 0) displacedMinutes += sumBy(displaced, workedMinutes);
-    else dayShares -= amount;
-  }
-  return (hoursToMinutes(employee.weeklyHours) * dayShares) / employee.workDays.length - displacedMinutes;
-}
-
 export function timeAccount(
   data: PlannerData,
   range: DateRange,
@@ -60,6 +38,6 @@ export function timeAccount(
 ): TimeAccount {
   const weeks = countedWeeks(data, employee);
   const counted = weeks && intersection(weeks, range);
-  const target = counted ? targetIn(data, employee, counted) : 0;
+  const target = counted ? targetMinutes(data, employee, counted) : 0;
   return { employee, counted, worked, target, deviation: worked - target };
 }

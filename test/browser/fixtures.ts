@@ -60,7 +60,12 @@ export function drive(page, origin) {
 }
 
 function watch(context, origin, problems) {
-  context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+  context.on('console', (message) => {
+    const { url } = message.location();
+    // Chromium asks for the icon again whenever the address changes, also while a test has cut the network.
+    if (message.type() === 'error' && !url.endsWith('/favicon.ico'))
+      problems.push(`${message.text()} (${url})`);
+  });
   context.on('weberror', (error) => problems.push(error.error().stack));
   context.on('request', (request) => {
     const url = new URL(request.url());

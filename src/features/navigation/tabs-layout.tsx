@@ -7,7 +7,10 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-        <TabBar current={state.routes[state.index]?.name} onSelect={navigation.navigate} />
+        <TabBar
+          current={state.routes[state.index]?.name}
+          onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+        />
       )}
     />
   );

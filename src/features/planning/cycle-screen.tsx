@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { useNavigation } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { useCommit } from '@/components/use-commit';
 import { useLeaveGuard } from '@/components/use-leave-guard';
 import { Button, IconButton } from '@/design-system/button';
 import type { ChangeSet } from '@/models/changes/change-set';
-import { returnToPlan, useApply } from './use-apply';
+import { useApply } from './use-apply';
 
 type Props = {
   title: string;
@@ -25,6 +26,7 @@ export function CycleScreen({ title, hasChanges, outcome, remove, children }: Pr
   const commit = useCommit();
   const apply = useApply();
   const leave = useLeaveGuard(hasChanges);
+  const stack = useNavigation<{ popTo: (route: string) => void }>();
   const changes = outcome?.changes;
   const count = changes?.add.filter(({ isRest }) => !isRest).length ?? 0;
 
@@ -38,7 +40,7 @@ export function CycleScreen({ title, hasChanges, outcome, remove, children }: Pr
       label={t('patterns.apply', { count })}
       disabled={!changes?.add.length && !changes?.skipped}
       onPress={() => {
-        leave(returnToPlan);
+        leave(() => stack.popTo('(tabs)'));
         if (changes) apply(changes);
       }}
     />

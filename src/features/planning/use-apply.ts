@@ -1,14 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCommit } from '@/components/use-commit';
 import type { ChangeSet } from '@/models/changes/change-set';
 import { changesApplied } from '@/store/data-events';
-
-/** Back to the calendar or the team grid, however deep the planning screens are stacked. */
-export function returnToPlan(): void {
-  if (router.canDismiss()) router.dismissAll();
-  else router.replace('/');
-}
 
 export function useApply(): (changes: ChangeSet) => void {
   const { t } = useTranslation();

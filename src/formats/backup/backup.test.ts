@@ -137,7 +137,7 @@ it.each([
 });
 
 it('refuses a zip that declares too much, without unpacking it', async () => {
-  const zip = Buffer.from(zipWith({}));
+  const zip = Buffer.from(zipOf('{}', { level: 0 }));
   zip.writeUInt32LE(2_000_000_000, zip.lastIndexOf('PK\x01\x02') + 24);
   expect((await readBackup(zip)).error).toEqual({ code: 'tooLarge' });
 });

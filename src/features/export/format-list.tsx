@@ -26,7 +26,8 @@ const GLYPHS: Record<ExportFormat, Glyph> = {
   shiftfile: Send,
 };
 
-const SHOW_ABSENCES: ExportFormat[] = ['pdf', 'xlsx'];
+// The others say something about a period of leave too. An empty shift file clears it on the other phone.
+const NEED_SHIFTS: ExportFormat[] = ['csv', 'ics'];
 
 export function FormatList({ roster, exporter }: { roster: Roster; exporter: Exporter }): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ export function FormatList({ roster, exporter }: { roster: Roster; exporter: Exp
         title={t(`exporting.format.${format}`)}
         caption={caption ?? t(`exporting.about.${format}`)}
         trailing={trailing(format)}
-        disabled={!!exporter.running || (roster.shifts.length === 0 && !SHOW_ABSENCES.includes(format))}
+        disabled={!!exporter.running || (roster.shifts.length === 0 && NEED_SHIFTS.includes(format))}
         testID={`export-${format}`}
         onPress={format === 'xlsx' ? () => withPro('spreadsheet', send) : send}
       />

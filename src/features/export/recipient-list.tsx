@@ -68,7 +68,7 @@ function RecipientRow({
             glyph={Send}
             label={t('exporting.send.fileShort')}
             aria-label={t('exporting.send.fileTo', { name })}
-            disabled={own.shifts.length === 0}
+            disabled={isEmptyRoster(own)}
             onPress={() => sendFile('shiftfile', own).then(tick)}
           />
         </Inline>

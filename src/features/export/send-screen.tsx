@@ -50,7 +50,6 @@ export function SendScreen(): ReactNode {
         glyph={Send}
         label={t('exporting.send.file')}
         busy={!!running}
-        disabled={roster.shifts.length === 0}
         testID="send-shiftfile"
         onPress={() => sendFile('shiftfile', roster)}
       />

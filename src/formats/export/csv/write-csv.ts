@@ -12,6 +12,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // Text that already looks guarded gets one more apostrophe, so that taking one off gives it back.
 const FORMULA_START = /^'*[=+\-@\t\r]/;
 
+// A reader that splits at another separator than ours must not cut `a;=1+1` into text and a formula.
+const needsQuotes = (cell: string): boolean => /[,;\t]/.test(cell) && !/^\d+,\d+$/.test(cell);
+
 /** Excel splits at the region's list separator. The Swiss have `;` although they write a decimal point. */
 function punctuationOf(format: Formatters): { decimal: string; delimiter: string } {
   const hasComma = format.number(0.5).includes(',');
@@ -29,7 +32,7 @@ export async function writeCsv(
   const { unparse } = (await import('papaparse')).default;
   const { decimal, delimiter } = punctuationOf(format);
   const lines = (rows: unknown[][]): string =>
-    `${unparse(rows, { delimiter, escapeFormulae: FORMULA_START })}\r\n`;
+    `${unparse(rows, { delimiter, quotes: needsQuotes, escapeFormulae: FORMULA_START })}\r\n`;
   const cells: CellWriters<string> = {
     date: String,
     time: String,

@@ -3,7 +3,7 @@ import type { Employee } from '../employees/employee-schema';
 import { sumBy } from '../lists';
 import type { PlannerData } from '../planner-data';
 import { spanMinutes } from '../shifts/shift-time';
-import { isApproved, timeOffIn } from './absence';
+import { isApproved, timeOffIn, timesOfTimeOff } from './absence';
 import { countedLeaveDays, type CountedLeaveDay } from './leave-days';
 import type { TimeOff } from './time-off-schema';
 
@@ -12,8 +12,10 @@ export type LeaveTotals = { vacationDays: number; sickDays: number; permitMinute
 export const daysOfType = (days: readonly CountedLeaveDay[], type: TimeOff['type']): number =>
   sumBy(days, (day) => (day.type === type ? day.amount : 0));
 
-export const permitMinutes = ({ type, startTime, endTime }: TimeOff): number =>
-  type === 'permit' && startTime && endTime ? spanMinutes({ start: startTime, end: endTime }) : 0;
+export function permitMinutes(request: TimeOff): number {
+  const times = request.type === 'permit' && timesOfTimeOff(request);
+  return times ? spanMinutes(times) : 0;
+}
 
 /** Approved time off only. Like a shift, a permit counts on the date on which it starts. */
 export function leaveTotals(data: PlannerData, employee: Employee, range: DateRange): LeaveTotals {

@@ -1,3 +1,30 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['holidays'];
+export default {
+  add: 'Feiertag hinzufügen',
+  new: 'Neuer Feiertag',
+  edit: 'Feiertag bearbeiten',
+  saved: 'Feiertag gespeichert',
+  deleted: 'Feiertag gelöscht',
+  empty: 'Feiertage stehen im Kalender und kosten keinen Urlaub.',
+  everyYear: 'Jedes Jahr',
+  leapDay: 'Fällt außer in Schaltjahren auf den 28. Februar',
+  deleteTitle: '{{name}} löschen?',
+  deleteOne: 'Nur diesen Termin',
+  deleteAll: 'Alle {{dates}} Termine',
+  addPublic: 'Gesetzliche Feiertage',
+  public: 'Gesetzliche Feiertage',
+  country: 'Land',
+  region: 'Region',
+  nationwide: 'Nur landesweite',
+  movingOnes: 'Jeder gilt für alle Jahre. Bewegliche wie Ostern sind bis {{year}} bekannt.',
+  alreadyAdded: 'schon eingetragen',
+  notEverywhere: 'nicht für alle',
+  addChosen_one: '{{count}} Feiertag hinzufügen',
+  addChosen_other: '{{count}} Feiertage hinzufügen',
+  nothingToAdd: 'Nichts hinzuzufügen',
+  added_one: '{{count}} Feiertag hinzugefügt',
+  added_other: '{{count}} Feiertage hinzugefügt',
+  credit: 'Daten von date-holidays und Wikipedia, CC BY-SA 4.0. Örtliche Feiertage können fehlen.',
+  withSubstitutes: 'mit Ersatztagen',
+} satisfies Catalogue['holidays'];

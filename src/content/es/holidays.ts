@@ -1,3 +1,30 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['holidays'];
+export default {
+  add: 'Añadir festivo',
+  new: 'Nuevo festivo',
+  edit: 'Editar festivo',
+  saved: 'Festivo guardado',
+  deleted: 'Festivo eliminado',
+  empty: 'Los festivos aparecen en el calendario y no gastan vacaciones.',
+  everyYear: 'Cada año',
+  leapDay: 'En años no bisiestos cae el 28 de febrero',
+  deleteTitle: '¿Eliminar {{name}}?',
+  deleteOne: 'Solo esta fecha',
+  deleteAll: 'Las {{dates}} fechas',
+  addPublic: 'Añadir festivos oficiales',
+  public: 'Festivos oficiales',
+  country: 'País',
+  region: 'Región',
+  nationwide: 'Solo nacionales',
+  movingOnes: 'Se añaden para todos los años. Los móviles, como la Pascua, se conocen hasta {{year}}.',
+  alreadyAdded: 'ya añadido',
+  notEverywhere: 'no para todos',
+  addChosen_one: 'Añadir {{count}} festivo',
+  addChosen_other: 'Añadir {{count}} festivos',
+  nothingToAdd: 'Nada que añadir',
+  added_one: '{{count}} festivo añadido',
+  added_other: '{{count}} festivos añadidos',
+  credit: 'Fechas de date-holidays y Wikipedia, CC BY-SA 4.0. Pueden faltar festivos locales.',
+  withSubstitutes: 'con días sustitutos',
+} satisfies Catalogue['holidays'];

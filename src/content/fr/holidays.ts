@@ -1,3 +1,31 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['holidays'];
+export default {
+  add: 'Ajouter un jour férié',
+  new: 'Nouveau jour férié',
+  edit: 'Modifier le jour férié',
+  saved: 'Jour férié enregistré',
+  deleted: 'Jour férié supprimé',
+  empty: 'Les jours fériés figurent au calendrier et ne coûtent aucun congé.',
+  everyYear: 'Chaque année',
+  leapDay: 'Tombe le 28 février hors années bissextiles',
+  deleteTitle: 'Supprimer {{name}} ?',
+  deleteOne: 'Cette date seulement',
+  deleteAll: 'Les {{dates}} dates',
+  addPublic: 'Ajouter les jours fériés officiels',
+  public: 'Jours fériés officiels',
+  country: 'Pays',
+  region: 'Région',
+  nationwide: 'Nationaux seulement',
+  movingOnes:
+    'Chacun est ajouté pour toutes les années. Les fêtes mobiles, comme Pâques, sont connues jusqu’en {{year}}.',
+  alreadyAdded: 'déjà ajouté',
+  notEverywhere: 'pas pour tous',
+  addChosen_one: 'Ajouter {{count}} jour férié',
+  addChosen_other: 'Ajouter {{count}} jours fériés',
+  nothingToAdd: 'Rien à ajouter',
+  added_one: '{{count}} jour férié ajouté',
+  added_other: '{{count}} jours fériés ajoutés',
+  credit: 'Dates issues de date-holidays et de Wikipédia, CC BY-SA 4.0. Des fêtes locales peuvent manquer.',
+  withSubstitutes: 'avec jours de remplacement',
+} satisfies Catalogue['holidays'];

@@ -1,3 +1,30 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['holidays'];
+export default {
+  add: 'Aggiungi festività',
+  new: 'Nuova festività',
+  edit: 'Modifica festività',
+  saved: 'Festività salvata',
+  deleted: 'Festività eliminata',
+  empty: 'Le festività compaiono nel calendario e non consumano ferie.',
+  everyYear: 'Ogni anno',
+  leapDay: 'Negli anni non bisestili cade il 28 febbraio',
+  deleteTitle: 'Eliminare {{name}}?',
+  deleteOne: 'Solo questa data',
+  deleteAll: 'Tutte le {{dates}} date',
+  addPublic: 'Aggiungi festività ufficiali',
+  public: 'Festività ufficiali',
+  country: 'Paese',
+  region: 'Regione',
+  nationwide: 'Solo nazionali',
+  movingOnes: 'Valgono per ogni anno. Quelle mobili, come la Pasqua, sono note fino al {{year}}.',
+  alreadyAdded: 'già aggiunta',
+  notEverywhere: 'non per tutti',
+  addChosen_one: 'Aggiungi {{count}} festività',
+  addChosen_other: 'Aggiungi {{count}} festività',
+  nothingToAdd: 'Niente da aggiungere',
+  added_one: '{{count}} festività aggiunta',
+  added_other: '{{count}} festività aggiunte',
+  credit: 'Date da date-holidays e Wikipedia, CC BY-SA 4.0. Le festività locali possono mancare.',
+  withSubstitutes: 'con giorni sostitutivi',
+} satisfies Catalogue['holidays'];

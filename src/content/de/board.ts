@@ -1,3 +1,42 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['board'];
+export default {
+  add: 'Notiz hinzufügen',
+  new: 'Neue Notiz',
+  edit: 'Notiz bearbeiten',
+  saved: 'Notiz gespeichert',
+  deleted: 'Notiz gelöscht',
+  empty: 'Hier ist Platz für Notizen, Aushänge und Checklisten.',
+  search: 'Suchen',
+  searchIn: 'Titel, Text oder Schlagwort',
+  all: 'Alle',
+  noMatch: 'Keine Notiz passt dazu.',
+  showAll: 'Alle Notizen zeigen',
+  title: 'Titel',
+  body: 'Text',
+  tags: 'Schlagwörter',
+  newTags: 'Neue Schlagwörter',
+  newTagsHint: 'Durch Kommas getrennt',
+  priority: {
+    label: 'Priorität',
+    low: 'Niedrig',
+    normal: 'Normal',
+    high: 'Hoch',
+  },
+  mark: {
+    low: 'Niedrige Priorität',
+    high: 'Hohe Priorität',
+  },
+  dueDate: 'Fälligkeit',
+  due: {
+    done: 'Erledigt',
+    overdue: 'Überfällig · {{date}}',
+    today: 'Heute fällig',
+    tomorrow: 'Morgen fällig',
+    later: 'Fällig am {{date}}',
+  },
+  checklist: 'Checkliste',
+  item: 'Punkt {{number}}',
+  addItem: 'Punkt hinzufügen',
+  removeItem: 'Punkt {{number}} entfernen',
+} satisfies Catalogue['board'];

@@ -1,3 +1,42 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['board'];
+export default {
+  add: 'Añadir nota',
+  new: 'Nueva nota',
+  edit: 'Editar nota',
+  saved: 'Nota guardada',
+  deleted: 'Nota eliminada',
+  empty: 'Guarda aquí notas, avisos y listas de tareas.',
+  search: 'Buscar',
+  searchIn: 'Título, texto o etiqueta',
+  all: 'Todas',
+  noMatch: 'Ninguna nota coincide.',
+  showAll: 'Mostrar todas las notas',
+  title: 'Título',
+  body: 'Texto',
+  tags: 'Etiquetas',
+  newTags: 'Nuevas etiquetas',
+  newTagsHint: 'Separadas por comas',
+  priority: {
+    label: 'Prioridad',
+    low: 'Baja',
+    normal: 'Normal',
+    high: 'Alta',
+  },
+  mark: {
+    low: 'Prioridad baja',
+    high: 'Prioridad alta',
+  },
+  dueDate: 'Fecha límite',
+  due: {
+    done: 'Hecho',
+    overdue: 'Vencida · {{date}}',
+    today: 'Vence hoy',
+    tomorrow: 'Vence mañana',
+    later: 'Vence el {{date}}',
+  },
+  checklist: 'Lista de tareas',
+  item: 'Tarea {{number}}',
+  addItem: 'Añadir tarea',
+  removeItem: 'Quitar la tarea {{number}}',
+} satisfies Catalogue['board'];

@@ -1,3 +1,42 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['board'];
+export default {
+  add: 'Ajouter une note',
+  new: 'Nouvelle note',
+  edit: 'Modifier la note',
+  saved: 'Note enregistrée',
+  deleted: 'Note supprimée',
+  empty: 'Gardez ici vos notes, annonces et listes de tâches.',
+  search: 'Rechercher',
+  searchIn: 'Titre, texte ou étiquette',
+  all: 'Toutes',
+  noMatch: 'Aucune note ne correspond.',
+  showAll: 'Afficher toutes les notes',
+  title: 'Titre',
+  body: 'Texte',
+  tags: 'Étiquettes',
+  newTags: 'Nouvelles étiquettes',
+  newTagsHint: 'Séparées par des virgules',
+  priority: {
+    label: 'Priorité',
+    low: 'Basse',
+    normal: 'Normale',
+    high: 'Haute',
+  },
+  mark: {
+    low: 'Priorité basse',
+    high: 'Priorité haute',
+  },
+  dueDate: 'Échéance',
+  due: {
+    done: 'Terminé',
+    overdue: 'En retard · {{date}}',
+    today: 'Pour aujourd’hui',
+    tomorrow: 'Pour demain',
+    later: 'Pour le {{date}}',
+  },
+  checklist: 'Liste de tâches',
+  item: 'Tâche {{number}}',
+  addItem: 'Ajouter une tâche',
+  removeItem: 'Retirer la tâche {{number}}',
+} satisfies Catalogue['board'];

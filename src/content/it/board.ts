@@ -1,3 +1,42 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['board'];
+export default {
+  add: 'Aggiungi nota',
+  new: 'Nuova nota',
+  edit: 'Modifica nota',
+  saved: 'Nota salvata',
+  deleted: 'Nota eliminata',
+  empty: 'Tieni qui note, avvisi e liste di cose da fare.',
+  search: 'Cerca',
+  searchIn: 'Titolo, testo o etichetta',
+  all: 'Tutte',
+  noMatch: 'Nessuna nota corrisponde.',
+  showAll: 'Mostra tutte le note',
+  title: 'Titolo',
+  body: 'Testo',
+  tags: 'Etichette',
+  newTags: 'Nuove etichette',
+  newTagsHint: 'Separate da virgole',
+  priority: {
+    label: 'Priorità',
+    low: 'Bassa',
+    normal: 'Normale',
+    high: 'Alta',
+  },
+  mark: {
+    low: 'Priorità bassa',
+    high: 'Priorità alta',
+  },
+  dueDate: 'Scadenza',
+  due: {
+    done: 'Fatto',
+    overdue: 'Scaduta · {{date}}',
+    today: 'Scade oggi',
+    tomorrow: 'Scade domani',
+    later: 'Scadenza: {{date}}',
+  },
+  checklist: 'Cose da fare',
+  item: 'Voce {{number}}',
+  addItem: 'Aggiungi voce',
+  removeItem: 'Rimuovi la voce {{number}}',
+} satisfies Catalogue['board'];

@@ -1,3 +1,41 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['today'];
+export default {
+  next: {
+    title: 'Nächste Schicht',
+    mine: 'Deine nächste Schicht',
+    countdown: 'Beginnt in',
+  },
+  current: {
+    title: 'Laufende Schicht',
+    mine: 'Deine laufende Schicht',
+    countdown: 'Endet in',
+  },
+  inDays_one: '{{count}} Tag',
+  inDays_other: '{{count}} Tagen',
+  tomorrow: 'morgen',
+  noShiftAhead: 'Du hast keine anstehenden Schichten.',
+  nextDays: 'Nächste 7 Tage',
+  weekHours: '{{hours}} diese Woche',
+  ofHours: 'von {{hours}}',
+  overtime: '{{hours}} Überstunden',
+  noOvertime: 'keine Überstunden',
+  vacationLeft_one: '{{count, number}} Urlaubstag übrig',
+  vacationLeft_other: '{{count, number}} Urlaubstage übrig',
+  nextVacation: 'Nächster: {{dates}}',
+  noVacationAhead: 'Plane deinen nächsten Urlaub',
+  dueNotes: 'Fällige Notizen',
+  dueTomorrow_one: '{{count}} morgen fällig',
+  dueTomorrow_other: '{{count}} morgen fällig',
+  pending: 'Offene Anträge',
+  nothingPending: 'Nichts zu genehmigen.',
+  working: 'Heute im Dienst',
+  nobodyWorks: 'Heute hat niemand eine Schicht',
+  planWeek: 'Woche planen',
+  nobodyAbsent: 'Heute fehlt niemand.',
+  onNow: 'Läuft',
+  short_one: '{{count}} Person fehlt',
+  short_other: '{{count}} Personen fehlen',
+  back: 'zurück am {{date}}',
+  until: 'bis {{date}}',
+} satisfies Catalogue['today'];

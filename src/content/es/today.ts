@@ -1,3 +1,41 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['today'];
+export default {
+  next: {
+    title: 'Próximo turno',
+    mine: 'Tu próximo turno',
+    countdown: 'Empieza en',
+  },
+  current: {
+    title: 'Turno en curso',
+    mine: 'Tu turno en curso',
+    countdown: 'Termina en',
+  },
+  inDays_one: '{{count}} día',
+  inDays_other: '{{count}} días',
+  tomorrow: 'mañana',
+  noShiftAhead: 'No tienes turnos previstos.',
+  nextDays: 'Próximos 7 días',
+  weekHours: '{{hours}} esta semana',
+  ofHours: 'de {{hours}}',
+  overtime: '{{hours}} extra',
+  noOvertime: 'sin horas extra',
+  vacationLeft_one: 'Queda {{count, number}} día de vacaciones',
+  vacationLeft_other: 'Quedan {{count, number}} días de vacaciones',
+  nextVacation: 'Próximas: {{dates}}',
+  noVacationAhead: 'Planifica tus próximas vacaciones',
+  dueNotes: 'Notas que vencen',
+  dueTomorrow_one: '{{count}} vence mañana',
+  dueTomorrow_other: '{{count}} vencen mañana',
+  pending: 'Solicitudes pendientes',
+  nothingPending: 'Nada que aprobar.',
+  working: 'Trabajan hoy',
+  nobodyWorks: 'Hoy nadie tiene turno',
+  planWeek: 'Planificar la semana',
+  nobodyAbsent: 'Hoy no falta nadie.',
+  onNow: 'En curso',
+  short_one: 'Falta {{count}} persona',
+  short_other: 'Faltan {{count}} personas',
+  back: 'vuelve el {{date}}',
+  until: 'hasta el {{date}}',
+} satisfies Catalogue['today'];

@@ -1,3 +1,41 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['today'];
+export default {
+  next: {
+    title: 'Prochain poste',
+    mine: 'Votre prochain poste',
+    countdown: 'Commence dans',
+  },
+  current: {
+    title: 'Poste en cours',
+    mine: 'Votre poste en cours',
+    countdown: 'Se termine dans',
+  },
+  inDays_one: '{{count}} jour',
+  inDays_other: '{{count}} jours',
+  tomorrow: 'demain',
+  noShiftAhead: 'Vous n’avez aucun poste à venir.',
+  nextDays: '7 prochains jours',
+  weekHours: '{{hours}} cette semaine',
+  ofHours: 'sur {{hours}}',
+  overtime: '{{hours}} supplémentaires',
+  noOvertime: 'pas d’heures supplémentaires',
+  vacationLeft_one: '{{count, number}} jour de congé restant',
+  vacationLeft_other: '{{count, number}} jours de congé restants',
+  nextVacation: 'Prochains : {{dates}}',
+  noVacationAhead: 'Planifiez vos prochains congés',
+  dueNotes: 'Notes à échéance',
+  dueTomorrow_one: '{{count}} pour demain',
+  dueTomorrow_other: '{{count}} pour demain',
+  pending: 'Demandes en attente',
+  nothingPending: 'Rien à valider.',
+  working: 'Au travail aujourd’hui',
+  nobodyWorks: 'Personne n’a de poste aujourd’hui',
+  planWeek: 'Planifier la semaine',
+  nobodyAbsent: 'Personne n’est absent aujourd’hui.',
+  onNow: 'En cours',
+  short_one: 'Il manque {{count}} personne',
+  short_other: 'Il manque {{count}} personnes',
+  back: 'retour le {{date}}',
+  until: 'jusqu’au {{date}}',
+} satisfies Catalogue['today'];

@@ -1,3 +1,41 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['today'];
+export default {
+  next: {
+    title: 'Prossimo turno',
+    mine: 'Il tuo prossimo turno',
+    countdown: 'Inizia tra',
+  },
+  current: {
+    title: 'Turno in corso',
+    mine: 'Il tuo turno in corso',
+    countdown: 'Finisce tra',
+  },
+  inDays_one: '{{count}} giorno',
+  inDays_other: '{{count}} giorni',
+  tomorrow: 'domani',
+  noShiftAhead: 'Non hai turni in programma.',
+  nextDays: 'Prossimi 7 giorni',
+  weekHours: '{{hours}} questa settimana',
+  ofHours: 'su {{hours}}',
+  overtime: '{{hours}} di straordinario',
+  noOvertime: 'nessuno straordinario',
+  vacationLeft_one: '{{count, number}} giorno di ferie rimasto',
+  vacationLeft_other: '{{count, number}} giorni di ferie rimasti',
+  nextVacation: 'Prossime: {{dates}}',
+  noVacationAhead: 'Pianifica le prossime ferie',
+  dueNotes: 'Note in scadenza',
+  dueTomorrow_one: '{{count}} scade domani',
+  dueTomorrow_other: '{{count}} scadono domani',
+  pending: 'Richieste in attesa',
+  nothingPending: 'Niente da approvare.',
+  working: 'Al lavoro oggi',
+  nobodyWorks: 'Oggi nessuno è di turno',
+  planWeek: 'Pianifica la settimana',
+  nobodyAbsent: 'Oggi nessuno è assente.',
+  onNow: 'In corso',
+  short_one: 'Manca {{count}} persona',
+  short_other: 'Mancano {{count}} persone',
+  back: 'rientra {{date}}',
+  until: 'fino a {{date}}',
+} satisfies Catalogue['today'];

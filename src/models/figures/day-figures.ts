@@ -1,5 +1,5 @@
 import { hoursToMinutes } from '../dates/clock-time';
-import { datesIn, weekRange, type DateRange } from '../dates/date-range';
+import { datesIn, monthOf, weekRange, type DateRange } from '../dates/date-range';
 import { weekdayOf, type IsoDate } from '../dates/iso-date';
 import type { Employee } from '../employees/employee-schema';
 import { isHoliday } from '../holidays/holiday';
@@ -9,6 +9,7 @@ import { shiftsOn } from '../shifts/shift-months';
 import type { Shift } from '../shifts/shift-schema';
 import { workedMinutes } from '../shifts/shift-time';
 import { isWorked, timeOffOn } from '../time-off/absence';
+import { firstShiftDate, lastShiftDate } from './planned-span';
 
 /** One employee's day. Every other figure is a sum of these. */
 export type DayFigures = {
@@ -47,6 +48,17 @@ function overtimeOf(employee: Employee, dayMinutes: number, weekMinutesSoFar: nu
   return Math.max(0, excess);
 }
 
+/** Holidays apply to an archived person only from the month of their first shift to that of their last. */
+function belongsToTeam(
+  { shifts, settings }: PlannerData,
+  { id, archived }: Employee,
+  date: IsoDate,
+): boolean {
+  if (!archived || !settings.teamMode) return true;
+  const [first, last] = [firstShiftDate(shifts, id), lastShiftDate(shifts, [id])];
+  return !!first && !!last && monthOf(first) <= monthOf(date) && monthOf(date) <= monthOf(last);
+}
+
 /** Reads the range once, and then gives any employee's figures for each of its days. */
 export function dayFiguresIn(data: PlannerData, range: DateRange): (employee: Employee) => DayFigures[] {
   // Weekly overtime depends on the days of the first week that lie before the range.
@@ -63,12 +75,13 @@ export function dayFiguresIn(data: PlannerData, range: DateRange): (employee: Em
       const minutes = sumBy(worked, workedMinutes);
       weekMinutes = (startsWeek ? 0 : weekMinutes) + minutes;
       if (date < range.from) continue;
+      const isOff = isAbsent || (holiday && belongsToTeam(data, employee, date));
       days.push({
         date,
         worked,
         minutes,
         overtimeMinutes: overtimeOf(employee, minutes, weekMinutes),
-        isRestDay: worked.length === 0 && (shifts.length > 0 || holiday || isAbsent),
+        isRestDay: worked.length === 0 && (shifts.length > 0 || isOff),
       });
     }
     return days;

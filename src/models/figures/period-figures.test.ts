@@ -113,6 +113,18 @@ describe('rest days', () => {
   ])('a day with %s gives %i', (_, restDays, plan) => {
     expect(totalOf(plan).restDays).toBe(restDays);
   });
+
+  it('come from holidays for an archived person only in the months that they were there', () => {
+    const plan = {
+      employees: [{ ...ME, archived: true }],
+      shifts: [work],
+      holidays: ['2026-08-15', '2026-09-21', '2026-12-25'].map((date) => aHoliday(date)),
+    };
+    const restDays = (teamMode) =>
+      figuresOf({ ...plan, settings: { teamMode } }, yearRange(2026)).total.restDays;
+    expect(restDays(true)).toBe(1);
+    expect(restDays(false)).toBe(3);
+  });
 });
 
 describe('breakdowns', () => {

@@ -1,5 +1,8 @@
+import { datesIn } from '../dates/date-range';
+import { addDays, type IsoDate } from '../dates/iso-date';
 import type { Employee } from '../employees/employee-schema';
 import type { EmployeeFigures, PeriodFigures } from '../figures/period-figures';
+import { isHoliday } from '../holidays/holiday';
 import type { Holiday } from '../holidays/holiday-schema';
 import { sumBy } from '../lists';
 import { payTermsOf, percentOf, PREMIUMS, rateOn } from './pay-terms';
@@ -33,7 +36,7 @@ function payslipOf(lineOf: (category: PayCategory) => PayLine): Payslip {
 // The nudge keeps an exact half cent from being rounded down by floating-point error.
 const toWholeCents = (cents: number): number => Math.round(cents + 1e-6);
 
-function employeePay({ employee, days }: EmployeeFigures, holidays: readonly Holiday[]): EmployeePay {
+function employeePay({ employee, days }: EmployeeFigures, holidays: ReadonlySet<IsoDate>): EmployeePay {
   const terms = payTermsOf(employee);
   const { lines } = payslipOf(() => ({ minutes: 0, ratedMinutes: 0, cents: 0 }));
 
@@ -62,7 +65,10 @@ function employeePay({ employee, days }: EmployeeFigures, holidays: readonly Hol
 
 /** Gross pay for the worked shifts. Each person's lines are rounded once, so every total is an exact sum. */
 export function estimatePay(figures: PeriodFigures, holidays: readonly Holiday[]): PayEstimate {
-  const employees = figures.employees.map((own) => employeePay(own, holidays));
+  // The last night of the period runs on into the next day.
+  const dates = datesIn({ ...figures.range, to: addDays(figures.range.to, 1) });
+  const holidayDates = new Set(dates.filter((date) => isHoliday(holidays, date)));
+  const employees = figures.employees.map((own) => employeePay(own, holidayDates));
   const total = payslipOf((category) => {
     const sum = (field: keyof PayLine): number => sumBy(employees, ({ lines }) => lines[category][field]);
     return { minutes: sum('minutes'), ratedMinutes: sum('ratedMinutes'), cents: sum('cents') };

@@ -1,7 +1,5 @@
 import { minuteOfDay, MINUTES_PER_DAY } from '../dates/clock-time';
 import { addDays, weekdayOf, type IsoDate, type Weekday } from '../dates/iso-date';
-import { isHoliday } from '../holidays/holiday';
-import type { Holiday } from '../holidays/holiday-schema';
 import type { Shift } from '../shifts/shift-schema';
 import { spanMinutes, workedMinutes, type Interval, type Times } from '../shifts/shift-time';
 import { percentOf, type Premium } from './pay-terms';
@@ -34,9 +32,9 @@ export const isNightWork = (shift: Times, terms: PayTerms): boolean =>
   nightMinutes(onTheClock(shift), terms) >= NIGHT_WORK_MINUTES;
 
 /** The higher of holiday and weekend. A tie counts as a holiday. */
-function dayPremium(date: IsoDate, terms: PayTerms, holidays: readonly Holiday[]): Premium | undefined {
+function dayPremium(date: IsoDate, terms: PayTerms, holidays: ReadonlySet<IsoDate>): Premium | undefined {
   const weekend = WEEKEND_PREMIUMS[weekdayOf(date)];
-  if (!isHoliday(holidays, date)) return weekend;
+  if (!holidays.has(date)) return weekend;
   return weekend && percentOf(terms, weekend) > terms.holidayPct ? weekend : 'holiday';
 }
 
@@ -54,7 +52,7 @@ function changedPart({ from, to }: Interval, length: number): Interval {
 export function premiumMinutes(
   shift: Shift,
   terms: PayTerms,
-  holidays: readonly Holiday[],
+  holidays: ReadonlySet<IsoDate>,
 ): Map<Premium, number> {
   const minutes = new Map<Premium, number>();
   const worked = workedMinutes(shift);

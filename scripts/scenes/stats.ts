@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import type { PlannerData } from '@/models/planner-data';
 import { tap, type Scene } from '../browser/scene';
 
@@ -8,23 +9,27 @@ const withOneUnpaid = (data: PlannerData): PlannerData => ({
   ),
 });
 
+const waitForBars = (page: Page): Promise<void> => page.getByTestId('hours-bars').waitFor();
+
 const scrollTo =
-  (testID: string): Scene['act'] =>
-  (page) =>
-    page.getByTestId(testID).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  (testID: string) =>
+  async (page: Page): Promise<void> => {
+    await waitForBars(page);
+    await page.getByTestId(testID).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  };
 
 export default [
-  { name: 'stats-solo', path: '/stats', data: 'solo' },
+  { name: 'stats-solo', path: '/stats', data: 'solo', act: waitForBars },
   {
     name: 'stats-bar',
-    path: '/stats?month=2026-12',
-    data: 'team',
-    act: (page) => page.getByTestId('hours-chart').click(),
+    path: '/stats?month=2026-01',
+    data: 'solo',
+    act: (page) => waitForBars(page).then(() => page.getByTestId('hours-chart').click()),
   },
   { name: 'stats-pay', path: '/stats?month=2026-12', data: 'solo', act: scrollTo('pay-sunday') },
   { name: 'stats-workload', path: '/stats', data: 'team', adjust: withOneUnpaid, act: scrollTo('workload') },
   { name: 'stats-cost', path: '/stats', data: 'team', adjust: withOneUnpaid, act: scrollTo('stat-pay') },
-  { name: 'stats-year', path: '/stats?year=2026', data: 'team' },
+  { name: 'stats-year', path: '/stats?year=2026', data: 'team', act: waitForBars },
   {
     name: 'stats-list',
     path: '/stats?year=2026',

@@ -42,6 +42,9 @@ test('eight names are typed in a row, and the limit stops the fourth person with
   await app.id('upgrade-buy').click();
   for (const name of ['Sam', 'Noor', 'Kim', 'Elif', 'Robin', 'dana']) await enter(name);
   await expect(app.text('Someone already has this name')).toBeVisible();
+  await app.field('Name').clear();
+  await app.button('Done').click();
+  await expect(app.field('Name')).toBeHidden();
   await app.restart('/employees');
   await expect(app.text('9 people')).toBeVisible();
 });

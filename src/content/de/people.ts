@@ -22,7 +22,7 @@ export default {
   allowance_one: '{{count, number}} Urlaubstag pro Jahr',
   allowance_other: '{{count, number}} Urlaubstage pro Jahr',
   availability: 'Verfügbarkeit',
-  availabilityCaption: 'Mögliche Tage und Schichten',
+  availabilityCaption: 'Tage und Schichten',
   comingShifts: 'Nächste Schichten',
   planShift: 'Schicht planen',
   nothingPlanned: 'Noch nichts geplant',

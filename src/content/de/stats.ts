@@ -30,4 +30,5 @@ export default {
     holidays: 'Feiertage',
   },
   byTemplate: 'Stunden nach Vorlage',
+  highest: 'Maximum: {{hours}}',
 } satisfies Catalogue['stats'];

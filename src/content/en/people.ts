@@ -20,7 +20,7 @@ export default {
   allowance_one: '{{count, number}} vacation day a year',
   allowance_other: '{{count, number}} vacation days a year',
   availability: 'Availability',
-  availabilityCaption: 'Days and shifts they can work',
+  availabilityCaption: 'Possible days and shifts',
   comingShifts: 'Coming shifts',
   planShift: 'Plan a shift',
   nothingPlanned: 'Nothing is planned yet',

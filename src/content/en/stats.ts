@@ -28,4 +28,5 @@ export default {
     holidays: 'Holidays',
   },
   byTemplate: 'Hours by template',
+  highest: 'Highest: {{hours}}',
 } as const;

@@ -30,4 +30,5 @@ export default {
     holidays: 'Festivos',
   },
   byTemplate: 'Horas por plantilla',
+  highest: 'Máximo: {{hours}}',
 } satisfies Catalogue['stats'];

@@ -30,4 +30,5 @@ export default {
     holidays: 'Fériés',
   },
   byTemplate: 'Heures par modèle',
+  highest: 'Maximum : {{hours}}',
 } satisfies Catalogue['stats'];

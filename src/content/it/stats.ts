@@ -30,4 +30,5 @@ export default {
     holidays: 'Festivi',
   },
   byTemplate: 'Ore per modello',
+  highest: 'Massimo: {{hours}}',
 } satisfies Catalogue['stats'];

@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector, useData, useToday } from '@/store/hooks
 import { shiftEditorOpened } from '@/store/screen-slice';
 import { selectNow } from '@/store/selectors';
 
-const SHOWN = 5;
+const SHOWN = 3;
 
 export function ComingShifts({ employee }: { employee: Employee }): ReactNode {
   const wording = useWording();

@@ -30,13 +30,15 @@ export function NewEmployeeScreen(): ReactNode {
   const { t } = useTranslation();
   const { newId } = usePorts();
   const colorHex = nextColor(useAppSelector(selectEmployees));
-  const [id, setId] = useState(newId);
+  const [firstId] = useState(newId);
+  const [id, setId] = useState(firstId);
   if (!useAppSelector(selectTeamMode)) return <TeamModeOff />;
   return (
     <EmployeeEditor
       key={id}
       title={t('people.new')}
       employee={{ ...newEmployee(id, ''), colorHex }}
+      followsAnother={id !== firstId}
       onAddAnother={() => setId(newId())}
     />
   );

@@ -26,9 +26,11 @@ type Props = {
   employee: Employee;
   /** Given when the person is new. It asks for an empty form. */
   onAddAnother?: () => void;
+  /** Someone has just been added, so an untouched form means that there is nobody else. */
+  followsAnother?: boolean;
 };
 
-export function EmployeeEditor({ title, employee, onAddAnother }: Props): ReactNode {
+export function EmployeeEditor({ title, employee, onAddAnother, followsAnother }: Props): ReactNode {
   const { t, format } = useWording();
   const commit = useCommit();
   const gate = useProGate();
@@ -65,7 +67,11 @@ export function EmployeeEditor({ title, employee, onAddAnother }: Props): ReactN
   const footer = (
     <SideBySide>
       {isNew && <Button label={t('people.addAnother')} kind="secondary" onPress={() => save(onAddAnother)} />}
-      <Button label={t('common.save')} onPress={() => save(leave)} />
+      {followsAnother && !hasChanges ? (
+        <Button label={t('common.done')} onPress={() => leave()} />
+      ) : (
+        <Button label={t('common.save')} onPress={() => save(leave)} />
+      )}
     </SideBySide>
   );
 

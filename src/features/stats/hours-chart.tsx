@@ -30,6 +30,7 @@ export function HoursChart({ step, bars, description, selected, onTap }: Props):
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const column = width / bars.length;
+  const highest = Math.max(...bars.map(({ minutes }) => minutes));
   const ticks = bars.flatMap(({ date }, index) => {
     if (step === 'month') return { index, text: capitalised(format.date(date, 'month')).charAt(0) };
     return index % 7 === 0 ? { index, text: String(dayOfMonth(date)) } : [];
@@ -38,7 +39,9 @@ export function HoursChart({ step, bars, description, selected, onTap }: Props):
   return (
     <Column gap="xs" accessible role="img" aria-label={description}>
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {width > 0 && <Bars bars={bars} selected={selected} width={width} height={HEIGHT} />}
+        {width > 0 && (
+          <Bars bars={bars} highest={highest} selected={selected} width={width} height={HEIGHT} />
+        )}
         {/* A bar is too thin for a thumb, so a tap anywhere picks the nearest. */}
         <View
           testID="hours-chart"
@@ -63,14 +66,19 @@ export function HoursChart({ step, bars, description, selected, onTap }: Props):
             </Text>
           ))}
       </View>
-      {bars.some(({ overtimeMinutes }) => overtimeMinutes > 0) && (
-        <Inline>
-          <View style={styles.overtimeKey} />
-          <Text variant="caption" color="tertiary">
-            {t('pay.category.overtime')}
-          </Text>
-        </Inline>
-      )}
+      <Inline wrap style={styles.legend}>
+        <Text variant="caption" color="tertiary">
+          {t('stats.highest', { hours: format.hours(highest) })}
+        </Text>
+        {bars.some(({ overtimeMinutes }) => overtimeMinutes > 0) && (
+          <Inline>
+            <View style={styles.overtimeKey} />
+            <Text variant="caption" color="tertiary">
+              {t('pay.category.overtime')}
+            </Text>
+          </Inline>
+        )}
+      </Inline>
     </Column>
   );
 }
@@ -79,5 +87,6 @@ const useStyles = themedStyles((colors) => ({
   plot: { height: HEIGHT + 1, overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.line },
   axis: { height: space.lg },
   tick: { position: 'absolute', width: TICK_WIDTH },
+  legend: { justifyContent: 'space-between' },
   overtimeKey: { width: 10, height: 10, borderRadius: 3, backgroundColor: colors.warning },
 }));

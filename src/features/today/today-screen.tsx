@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RotationEnding } from '@/components/rotation-ending';
 import { TabScreen } from '@/components/screen';
 import { useWording } from '@/components/use-wording';
 import { RowGroup } from '@/design-system/card';
@@ -28,6 +29,7 @@ export default function TodayScreen(): ReactNode {
   return (
     <TabScreen title={capitalised(format.date(today, 'weekdayDayMonth'))}>
       <DayMarks />
+      <RotationEnding />
       {teamMode && <TeamSummary now={now} />}
       {showsOwnPlan && (shift ? <ShiftHero shift={shift} now={now} /> : <NoShiftAhead />)}
       {showsOwnPlan && <NextDays employeeId={self.id} />}

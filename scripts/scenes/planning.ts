@@ -51,6 +51,6 @@ export default [
     name: 'team-warnings',
     path: '/team',
     data: 'team',
-    act: (page, t) => planTooSoon(page).then(() => tap(page, t('team.warnings', { count: 1 }))),
+    act: (page, t) => planTooSoon(page).then(() => tap(page, t('team.warnings', { count: 2 }))),
   },
 ] satisfies Scene[];

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/design-system/button';
+import { FormScroller } from '@/design-system/form-scroller';
 import { useNarrowScreen } from '@/design-system/room';
 import { Text } from '@/design-system/text';
 import { size, space } from '@/design-system/tokens';
@@ -31,9 +32,7 @@ function Body({ fixed, footer, children }: BodyProps): ReactNode {
       {fixed ? (
         <View style={[styles.content, styles.fixed]}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScroller contentContainerStyle={styles.content}>{children}</FormScroller>
       )}
       {!!footer && <View style={styles.footer}>{footer}</View>}
     </>

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Button, type Action } from './button';
 import { Icon } from './icon';
 import { Column, Inline, SideBySide } from './layout';
@@ -17,6 +18,7 @@ type Props = { meaning: Meaning; message: string; caption?: string; actions?: Ac
 
 export function Banner({ meaning, message, caption, actions = [], testID }: Props): ReactNode {
   const backgroundColor = useColors()[`${meaning}Soft`];
+  useAnnouncement(meaning === 'danger' ? message : undefined);
   return (
     <Column style={[styles.banner, { backgroundColor }]}>
       <Inline gap="md">

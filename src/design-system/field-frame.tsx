@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type TextStyle } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Text, typeStyle } from './text';
 import { useTextScale } from './text-scale';
 import { themedStyles } from './theme';
@@ -17,6 +18,7 @@ export function FieldFrame({
   children,
 }: Omit<FieldProps, 'testID'> & { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={[styles.box, !!error && styles.invalid]}>

@@ -27,11 +27,14 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode
   }, []);
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
 
   return null;
 }
 
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+export type OverlayHostProps = { children: ReactNode; topmost: ReactNode };
+
+export function OverlayHost({ children, topmost }: OverlayHostProps): ReactNode {
   const open = [...useSignal(layers)];
   return (
     <>
@@ -43,13 +46,14 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           key={id}
           role="dialog"
           aria-label={layer.label}
-          aria-modal={index === open.length - 1}
+          accessibilityViewIsModal={index === open.length - 1}
           aria-hidden={index < open.length - 1}
           style={StyleSheet.absoluteFill}
         >
           {layer.children}
         </View>
       ))}
+      {topmost}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import type { OverlayProps } from './overlay';
+import type { OverlayHostProps, OverlayProps } from './overlay';
 
 /** The browser's Modal stacks, traps the focus and closes on Escape. */
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
@@ -11,10 +11,11 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode
   );
 }
 
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+export function OverlayHost({ children, topmost }: OverlayHostProps): ReactNode {
   return (
     <View role="main" style={styles.app}>
       {children}
+      {topmost}
     </View>
   );
 }

@@ -7,16 +7,18 @@ import { radius, space, type Meaning } from './tokens';
 export function Pill({
   label,
   meaning,
+  small,
   testID,
 }: {
   label: string;
+  small?: boolean;
   meaning?: Meaning;
   testID?: string;
 }): ReactNode {
   const backgroundColor = useColors()[meaning ? (`${meaning}Soft` as const) : 'muted'];
   return (
     <Text
-      variant="captionBold"
+      variant={small ? 'cell' : 'captionBold'}
       color={meaning ?? 'secondary'}
       testID={testID}
       style={[styles.pill, { backgroundColor }]}

@@ -12,6 +12,7 @@ export function ProgressBar({ label, share }: { label: string; share: number }):
   return (
     <Column
       gap="sm"
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -28,11 +28,15 @@ export function SelectField<Value extends string | number>(
       prompt={label}
       testID={testID}
       selectedValue={String(value)}
-      onValueChange={(_, index) => options[index] && onChange(options[index].value)}
+      onValueChange={(picked) =>
+        options.forEach((option) => String(option.value) === picked && onChange(option.value))
+      }
       itemStyle={{ color: colors.text }}
       dropdownIconColor={colors.muted}
       style={!isWheel && styles.menu}
     >
+      {/* Or the first option would count as chosen, and could not be picked. */}
+      {shown === undefined && <Picker.Item label="—" value={String(value)} />}
       {options.map((option) => (
         <Picker.Item key={option.value} label={option.label} value={String(option.value)} />
       ))}

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from './button';
 import { confirmDiscard } from './dialog';
 import { FloatingPanel } from './floating-panel';
+import { FormScroller } from './form-scroller';
 import { Text } from './text';
 import { themedStyles } from './theme';
 import { space } from './tokens';
@@ -19,29 +20,37 @@ type Props = {
   testID?: string;
 };
 
-/** Open while it is mounted. */
+const PULL_DISTANCE = 60;
+
+const heightOf = ({ nativeEvent }: GestureResponderEvent): number =>
+  nativeEvent.changedTouches[0]?.pageY ?? 0;
+
+/** Open while it is mounted. Pulling its head down closes it too. */
 export function Sheet({ title, onClose, hasChanges, footer, children, testID }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const close = async (): Promise<void> => {
     if (!hasChanges || (await confirmDiscard(t))) onClose();
   };
+  const grabbedAt = useRef(0);
+  const grab = (event: GestureResponderEvent): void => void (grabbedAt.current = heightOf(event));
+  const release = (event: GestureResponderEvent): void => {
+    if (heightOf(event) - grabbedAt.current > PULL_DISTANCE) void close();
+  };
   return (
     <FloatingPanel label={title} onDismiss={close} testID={testID}>
-      <View style={styles.handle} />
-      <View style={styles.header}>
-        <Text variant="heading" role="heading" grow>
-          {title}
-        </Text>
-        <IconButton glyph={X} kind="plain" label={t('common.close')} onPress={close} />
+      <View onTouchStart={grab} onTouchEnd={release}>
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <Text variant="heading" role="heading" grow>
+            {title}
+          </Text>
+          <IconButton glyph={X} kind="plain" label={t('common.close')} onPress={close} />
+        </View>
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
-      >
+      <FormScroller style={styles.scroller} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScroller>
       <View style={footer ? styles.footer : styles.lip}>{footer}</View>
     </FloatingPanel>
   );

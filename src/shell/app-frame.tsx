@@ -36,9 +36,8 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
     <SchemeContext value={scheme}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS[scheme].canvas }}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <OverlayHost>
+        <OverlayHost topmost={<ToastHost />}>
           <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>{children}</View>
-          <ToastHost />
           <DialogHost />
         </OverlayHost>
       </GestureHandlerRootView>

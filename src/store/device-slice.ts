@@ -28,7 +28,11 @@ export const deviceSlice = createSlice({
   reducers: {
     minutePassed: (state, { payload }: PayloadAction<ClockReading>) => ({ ...state, ...payload }),
     /** At launch, and each time the app comes back to the front. */
-    appResumed: (_, { payload }: PayloadAction<DeviceState>) => payload,
+    appResumed(state, { payload: { locale, ...clock } }: PayloadAction<DeviceState>) {
+      Object.assign(state, clock);
+      // A new object would rebuild the formatters and redraw every screen.
+      if (JSON.stringify(locale) !== JSON.stringify(state.locale)) state.locale = locale;
+    },
   },
 });
 

@@ -1,6 +1,5 @@
 import type { IsoDate } from '@/models/dates/iso-date';
 import { plannedShiftsOn, plannedTimeOffOn, tallyByTemplate, type PlannedShift } from '@/models/day-plan';
-import { groupBy } from '@/models/lists';
 import { shiftName, shiftTimes, timeOffName, type Wording } from '@/models/locale/wording';
 import type { PlannerData } from '@/models/planner-data';
 import { overlapsOf } from '@/models/shifts/overlap';
@@ -54,7 +53,7 @@ function requestBadge(wording: Wording, request: TimeOff): Badge {
   };
 }
 
-/** One person's requests, or for everyone how many people are away and how many have asked. */
+/** One person's requests, or for everyone how many are away, with a question mark while any is undecided. */
 export function timeOffBadges(
   wording: Wording,
   data: PlannerData,
@@ -63,18 +62,24 @@ export function timeOffBadges(
 ): Badge[] {
   const requests = plannedTimeOffOn(data, date, employeeId);
   if (employeeId !== undefined) return requests.map((request) => requestBadge(wording, request));
-  return [...groupBy(requests, ({ status }) => (status === 'pending' ? status : 'approved'))].map(
-    ([kind, group]) => {
-      const count = new Set(group.map((request) => request.employeeId)).size;
-      const name = wording.t(kind === 'pending' ? 'common.timeOffStatus.pending' : 'common.absent');
-      return {
-        kind,
-        icon: 'vacation',
-        text: kind === 'pending' ? `${count}?` : `${count}`,
-        spoken: `${name}: ${count}`,
-      };
-    },
+  if (requests.length === 0) return [];
+  const { t } = wording;
+  const people = (status: TimeOff['status']): number =>
+    new Set(requests.filter((request) => request.status === status).map((request) => request.employeeId))
+      .size;
+  const [away, asking] = [people('approved'), people('pending')];
+  const spoken = sentence(
+    away > 0 && `${t('common.absent')}: ${away}`,
+    asking > 0 && `${t('common.timeOffStatus.pending')}: ${asking}`,
   );
+  return [
+    {
+      kind: asking > 0 ? 'pending' : 'approved',
+      icon: 'vacation',
+      text: `${away + asking}${asking > 0 ? '?' : ''}`,
+      spoken,
+    },
+  ];
 }
 
 export function tallyBadge(wording: Wording, { look }: PlannedShift, count: number): Badge {

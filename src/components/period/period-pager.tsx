@@ -67,7 +67,7 @@ export function PeriodPager({ unit, date, onChange, summary }: Props): ReactNode
         <Text variant={isTight && isLong ? 'label' : 'heading'} centered testID="period-title">
           {title}
         </Text>
-        {!!summary && <Pill label={summary} meaning="success" testID="period-summary" />}
+        {!!summary && <Pill label={summary} meaning="success" small={isTight} testID="period-summary" />}
       </Tappable>
       {isAway && (
         <IconButton

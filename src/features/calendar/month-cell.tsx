@@ -12,6 +12,8 @@ import type { DayCellModel } from './day-cell-model';
 
 type Props = { day: DayCellModel; isOutside: boolean; holdLabel: string; actions: DayActions };
 
+export const MOST_LINES = 8;
+
 function moodOf({ isToday, isHoliday }: DayCellModel, isOutside: boolean): DayMood {
   if (isToday) return 'today';
   if (isOutside) return 'outside';
@@ -31,7 +33,7 @@ function Cell({ day, isOutside, holdLabel, actions }: Props): ReactNode {
       style={[styles.cell, badges.length > 3 && styles.crowded]}
     >
       <DayNumber date={date} mood={moodOf(day, isOutside)} />
-      <BadgeStack badges={badges} room={4} faded={isOutside} />
+      <BadgeStack badges={badges} room={MOST_LINES} faded={isOutside} />
       {day.hasNote && <View style={styles.noteMark} />}
       {day.isHoliday && (
         <View style={styles.holidayMark}>

@@ -18,10 +18,13 @@ import {
 import type { IsoDate } from '@/models/dates/iso-date';
 import type { CalendarScope, DayActions } from './calendar-scope';
 import { dayCellModel } from './day-cell-model';
-import { MonthCell } from './month-cell';
+import { MonthCell, MOST_LINES } from './month-cell';
 
 type PageProps = { scope: CalendarScope; actions: DayActions };
 type Props = PageProps & { date: IsoDate; isShowing: boolean; onStroke: StrokeHandler | undefined };
+
+const NUMBER_HEIGHT = 26;
+const LINE_HEIGHT = 14;
 
 const rowsOf = (month: IsoMonth, weekStart: WeekStart): IsoDate[][] =>
   weeksIn(monthRange(month), weekStart).map(datesIn);
@@ -30,13 +33,18 @@ function MonthPage({ scope, actions, month }: PageProps & { month: IsoMonth }): 
   const styles = useStyles();
   const wording = useWording();
   const holdLabel = wording.t('calendar.addShift');
-  return rowsOf(month, scope.data.settings.weekStart).map((dates, row) => (
-    <View key={row} style={[styles.week, scope.employeeId === undefined && styles.tallWeek]}>
-      {dates.map((date) => (
+  const rows = rowsOf(month, scope.data.settings.weekStart).map((dates) =>
+    dates.map((date) => dayCellModel(wording, scope, date)),
+  );
+  // The fullest day sets the height of every row, since the gestures count on equal ones.
+  const lines = Math.min(MOST_LINES, Math.max(3, ...rows.flat().map(({ badges }) => badges.length)));
+  return rows.map((days, row) => (
+    <View key={row} style={[styles.week, { flexBasis: NUMBER_HEIGHT + lines * LINE_HEIGHT }]}>
+      {days.map((day) => (
         <MonthCell
-          key={date}
-          day={dayCellModel(wording, scope, date)}
-          isOutside={monthOf(date) !== month}
+          key={day.date}
+          day={day}
+          isOutside={monthOf(day.date) !== month}
           holdLabel={holdLabel}
           actions={actions}
         />
@@ -74,6 +82,5 @@ const useStyles = themedStyles((colors) => ({
   month: { flexGrow: 1, paddingHorizontal: 5, paddingBottom: space.sm },
   hidden: { display: 'none' },
   grid: { flexGrow: 1 },
-  week: { flexGrow: 1, flexBasis: 68, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.line },
-  tallWeek: { flexBasis: 84 },
+  week: { flexGrow: 1, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.line },
 }));

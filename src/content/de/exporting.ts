@@ -14,6 +14,8 @@ export default {
     withoutRate: 'Ohne Stundenlohn',
     inHours: '{{name}} (h)',
     inDays: '{{name}} (Tage)',
+    type: 'Art',
+    work: 'Arbeit',
   },
   categoriesNote: 'Nacht-, Wochenend-, Feiertags- und Überstunden sind in den Stunden enthalten.',
   amountsNote: 'Die Beträge sind Schätzungen, ohne Steuern und bezahlte Abwesenheit.',

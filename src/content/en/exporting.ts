@@ -12,6 +12,8 @@ export default {
     withoutRate: 'Without a rate',
     inHours: '{{name}} (h)',
     inDays: '{{name}} (days)',
+    type: 'Type',
+    work: 'Work',
   },
   categoriesNote: 'Night, weekend, holiday and overtime hours are included in Hours.',
   amountsNote: 'Amounts are estimates, without tax or paid leave.',

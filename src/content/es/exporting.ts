@@ -14,6 +14,8 @@ export default {
     withoutRate: 'Sin tarifa',
     inHours: '{{name}} (h)',
     inDays: '{{name}} (días)',
+    type: 'Tipo',
+    work: 'Trabajo',
   },
   categoriesNote: 'Las horas nocturnas, de fin de semana, festivas y extra están incluidas en Horas.',
   amountsNote: 'Los importes son estimaciones, sin impuestos ni ausencias pagadas.',

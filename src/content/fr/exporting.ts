@@ -14,6 +14,8 @@ export default {
     withoutRate: 'Sans taux',
     inHours: '{{name}} (h)',
     inDays: '{{name}} (jours)',
+    type: 'Type',
+    work: 'Travail',
   },
   categoriesNote:
     'Les heures de nuit, de week-end, de jour férié et supplémentaires sont comprises dans Heures.',

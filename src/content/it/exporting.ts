@@ -14,6 +14,8 @@ export default {
     withoutRate: 'Senza tariffa',
     inHours: '{{name}} (h)',
     inDays: '{{name}} (giorni)',
+    type: 'Tipo',
+    work: 'Lavoro',
   },
   categoriesNote: 'Le ore notturne, del fine settimana, festive e di straordinario sono comprese in Ore.',
   amountsNote: 'Gli importi sono stime, senza imposte né assenze retribuite.',

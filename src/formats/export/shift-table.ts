@@ -19,24 +19,26 @@ export const shiftTableHead = (t: Translate): string[] => [
   t('common.end'),
   t('exporting.column.break'),
   t('exporting.column.hours'),
+  t('exporting.column.type'),
   t('common.note'),
 ];
 
-/** A custom shift has no name and a rest shift no times, which is how an import tells them. */
+/** The type tells an import work from rest, whatever a template is called. */
 export function shiftTableRows<Cell>(
   t: Translate,
   shifts: readonly RosterShift[],
   write: CellWriters<Cell>,
 ): (Cell | string | undefined)[][] {
-  const rest = t('common.rest');
+  const [work, rest] = [t('exporting.column.work'), t('common.rest')];
   return shifts.map(({ employee, date, shift, template, minutes }) => [
     write.date(date),
     employee.name,
-    template?.name ?? (shift.isRest ? rest : undefined),
+    template?.name,
     shift.isRest ? undefined : write.time(shift.start),
     shift.isRest ? undefined : write.time(shift.end),
     shift.isRest ? undefined : write.minutes(shift.breakMin),
     write.hours(minutes),
+    shift.isRest ? rest : work,
     shift.note,
   ]);
 }

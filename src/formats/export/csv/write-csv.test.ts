@@ -8,11 +8,11 @@ const csvOf = async (roster, tag = 'en-GB') => writeCsv(roster, { wording: await
 describe('the CSV', () => {
   it('has a byte order mark, a head and one row for each shift', async () => {
     expect((await csvOf(septemberRoster())).split('\r\n')).toEqual([
-      '\uFEFFDate,Employee,Shift,Start,End,Break (min),Hours,Note',
-      '2026-09-02,Dana,,07:00,07:00,0,24,',
-      '2026-09-02,Me,Night,22:00,06:00,30,7.5,Bring keys',
-      '2026-09-03,Me,Rest,,,,0,',
-      '2026-09-06,Me,,08:00,18:00,0,10,',
+      '\uFEFFDate,Employee,Shift,Start,End,Break (min),Hours,Type,Note',
+      '2026-09-02,Dana,,07:00,07:00,0,24,Work,',
+      '2026-09-02,Me,Night,22:00,06:00,30,7.5,Work,Bring keys',
+      '2026-09-03,Me,Rest,,,,0,Rest,',
+      '2026-09-06,Me,,08:00,18:00,0,10,Work,',
       '',
     ]);
   });

@@ -40,6 +40,7 @@ export async function shiftsSheet(
       12,
       16,
       12,
+      12,
       40,
     ),
     stickyRowsCount: 1,

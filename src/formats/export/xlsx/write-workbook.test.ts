@@ -35,6 +35,7 @@ describe('the workbook', () => {
       'Night',
       30,
       7.5,
+      (await wordingFor(tag)).t('exporting.column.work'),
       'Bring keys',
     ]);
     expect([start, end].map((time) => Math.round((time - new Date('1899-12-30')) / 60_000))).toEqual([
@@ -101,6 +102,6 @@ describe('the workbook', () => {
 
   it.each(AWKWARD_TEXTS)('keeps %j as text', async (text) => {
     const { shifts, summary } = await sheetsOf(rosterSaying(text));
-    expect([shifts[1][1], shifts[1][2], shifts[1][7], summary[0].Employee]).toEqual([text, text, text, text]);
+    expect([shifts[1][1], shifts[1][2], shifts[1][8], summary[0].Employee]).toEqual([text, text, text, text]);
   });
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/design-system/banner';
+import { findAvailabilityConflict } from '@/models/availability/availability';
 import type { Shift } from '@/models/shifts/shift-schema';
 import { hasSameTimes } from '@/models/shifts/shift-time';
 import { breachesCausedBy } from '@/models/working-time/breaches';
@@ -14,14 +15,16 @@ export function ShiftBreaches({ shift, original }: Props): ReactNode {
   const wording = useWording();
   const data = useData();
   const isInPlace = original?.employeeId === shift.employeeId && original.date === shift.date;
-  if (isInPlace && hasSameTimes(shift, original) && shift.clockChangeMin === original.clockChangeMin)
-    return null;
+  const hasUnchangedTimes =
+    isInPlace && hasSameTimes(shift, original) && shift.clockChangeMin === original.clockChangeMin;
+  const conflict = findAvailabilityConflict(data, shift);
+  const messages = (hasUnchangedTimes ? [] : breachesCausedBy(data, shift, original)).map((breach) =>
+    describeBreach(wording, data, breach, shift.date),
+  );
+  if (conflict && !(isInPlace && findAvailabilityConflict(data, original) === conflict))
+    messages.unshift(wording.t(`availability.conflict.${conflict}`));
 
-  return breachesCausedBy(data, shift, original).map((breach) => (
-    <Banner
-      key={breach.rule + breach.date}
-      meaning="warning"
-      message={describeBreach(wording, data, breach, shift.date)}
-    />
+  return [...new Set(messages)].map((message) => (
+    <Banner key={message} meaning="warning" message={message} />
   ));
 }

@@ -1,3 +1,43 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['autofill'];
+export default {
+  title: 'Automatisch füllen',
+  needsCover: 'Gib an, wie viele Personen jede Schicht braucht. Den Rest plant die App.',
+  setCover: 'Bedarf festlegen',
+  length: 'Zu füllende Wochen',
+  weeks_one: '{{count}} Woche',
+  weeks_other: '{{count}} Wochen',
+  fillPast: 'Auch vergangene Tage füllen',
+  searching: 'Der beste Plan wird gesucht …',
+  stop: 'Stoppen und bisher Bestes zeigen',
+  another: 'Anderen Vorschlag suchen',
+  allFilled: 'Das füllt alle offenen Schichten und hält jede Regel ein.',
+  nothingOpen: 'Diese Tage sind schon voll besetzt.',
+  stayOpen_one: '{{count}} Schicht bleibt offen.',
+  stayOpen_other: '{{count}} Schichten bleiben offen.',
+  stayOpenHint: 'Plane von Hand oder ändere unten Bedarf, Verfügbarkeit oder Regeln.',
+  whyOpen: 'Warum niemand frei ist',
+  conflict: {
+    leave: 'Abwesend',
+    working: 'Schon eingeteilt',
+    restDay: 'Geplanter Ruhetag',
+    unavailableDay: 'An dem Tag nicht verfügbar',
+    excludedTemplate: 'Nie diese Schicht',
+    templateLimit: 'Wochengrenze für diese Schicht',
+    minRestHours: 'Zu wenig Ruhezeit',
+    maxDaysInRow: 'Zu viele Tage am Stück',
+    maxWeeklyHours: 'Zu viele Wochenstunden',
+    minDaysInRow: 'Zu wenige Tage am Stück',
+    minDaysOffInRow: 'Zu wenige freie Tage am Stück',
+    maxWeekends: 'Zu viele Wochenenden',
+  },
+  hoursOf: '{{hours}} von {{target}}',
+  inputs: 'Grundlage der Planung',
+  applied_one: '{{count}} Schicht besetzt',
+  applied_other: '{{count}} Schichten besetzt',
+  roster: 'Vorgeschlagener Plan',
+  belowContracts:
+    'Insgesamt sind das {{hours}} weniger als vertraglich vereinbart. Geplant wird nur, was der Bedarf verlangt.',
+  aboveContracts:
+    'Insgesamt sind das {{hours}} mehr als vertraglich vereinbart, weil der Bedarf Vorrang hat.',
+} satisfies Catalogue['autofill'];

@@ -1,3 +1,11 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['cover'];
+export default {
+  title: 'Bedarf',
+  caption: 'Benötigte Personen pro Schicht',
+  intro: 'Wie viele Personen braucht jede Schicht? Plus und Minus ändern die ganze Woche.',
+  takeFrom: 'Zahlen vom {{week}} übernehmen',
+  more: '{{name}}: jeden Tag eine Person mehr',
+  fewer: '{{name}}: jeden Tag eine Person weniger',
+  saved: 'Bedarf gespeichert',
+} satisfies Catalogue['cover'];

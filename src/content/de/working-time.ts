@@ -29,4 +29,22 @@ export default {
     maxWeekends_one: '{{count}} Wochenende mit Arbeit in {{window}} Wochen. Die Grenze ist {{limit}}.',
     maxWeekends_other: '{{count}} Wochenenden mit Arbeit in {{window}} Wochen. Die Grenze ist {{limit}}.',
   },
+  caption: 'Ruhezeit, Tage am Stück, Wochenstunden',
+  intro:
+    'Verstößt eine Schicht gegen eine Regel, erscheint ein Hinweis. Speichern kannst du trotzdem. Es sind deine eigenen Grenzen, keine Rechtsberatung.',
+  about: {
+    minRestHours: 'Die Lücke im geteilten Dienst zählt nicht',
+    maxDaysInRow: 'Arbeitstage ohne freien Tag',
+    maxWeeklyHours: 'Pausen zählen nicht mit',
+    minDaysInRow: 'Vermeidet einzelne Arbeitstage',
+    minDaysOffInRow: 'Vermeidet einzelne freie Tage',
+    maxWeekends: 'Wochenenden mit Arbeit in vier Wochen',
+  },
+  unit: {
+    hours: 'Stunden',
+    days: 'Tage',
+    weekends: 'Wochenenden',
+  },
+  reset: 'Standardwerte verwenden',
+  saved: 'Regeln gespeichert',
 } satisfies Catalogue['workingTime'];

@@ -1,1 +1,27 @@
-export default {} as const;
+export default {
+  title: 'Availability',
+  caption: 'Who can work when, and their wishes',
+  weekdays: 'Cannot work on',
+  templates: 'Works these shifts',
+  unlimited: 'Any number',
+  never: 'Never',
+  atMost: 'At most {{times}} a week',
+  dates: 'Dates and wishes',
+  noDates: 'Note a date that does not work, or a wish for or against a shift.',
+  addDate: 'Add a date',
+  pastDate: 'Choose today or a later date.',
+  kind: {
+    cannot: 'Cannot work',
+    against: 'Would rather not',
+    for: 'Would like to work',
+  },
+  anyShift: 'Any shift',
+  cannotHint: 'Auto-fill plans no shift on this date.',
+  wishHint: 'Auto-fill grants a wish where cover and hours allow.',
+  saved: 'Availability saved',
+  conflict: {
+    unavailableDay: 'Not available on this day.',
+    excludedTemplate: 'Not available for this shift.',
+    templateLimit: 'More of these shifts in one week than agreed.',
+  },
+} as const;

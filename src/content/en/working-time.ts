@@ -27,4 +27,22 @@ export default {
     maxWeekends_one: '{{count}} weekend worked in {{window}} weeks. The limit is {{limit}}.',
     maxWeekends_other: '{{count}} weekends worked in {{window}} weeks. The limit is {{limit}}.',
   },
+  caption: 'Rest, days in a row, weekly hours',
+  intro:
+    'A shift that breaks a rule gets a warning and can still be saved. These are your own limits, not legal advice.',
+  about: {
+    minRestHours: 'The gap in a split shift is no breach',
+    maxDaysInRow: 'Working days without a day off',
+    maxWeeklyHours: 'Breaks are not counted',
+    minDaysInRow: 'Avoids single working days',
+    minDaysOffInRow: 'Avoids single days off',
+    maxWeekends: 'Weekends with work in any four weeks',
+  },
+  unit: {
+    hours: 'Hours',
+    days: 'Days',
+    weekends: 'Weekends',
+  },
+  reset: 'Use the default limits',
+  saved: 'Rules saved',
 } as const;

@@ -1,3 +1,42 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['autofill'];
+export default {
+  title: 'Relleno automático',
+  needsCover: 'Indica cuántas personas necesita cada turno y la app planifica el resto.',
+  setCover: 'Definir la dotación',
+  length: 'Semanas que rellenar',
+  weeks_one: '{{count}} semana',
+  weeks_other: '{{count}} semanas',
+  fillPast: 'Rellenar también días pasados',
+  searching: 'Buscando el mejor cuadrante…',
+  stop: 'Parar y ver el mejor hasta ahora',
+  another: 'Probar otra propuesta',
+  allFilled: 'Cubre todos los turnos libres sin incumplir ninguna regla.',
+  nothingOpen: 'Estos días ya están cubiertos.',
+  stayOpen_one: '{{count}} turno queda sin cubrir.',
+  stayOpen_other: '{{count}} turnos quedan sin cubrir.',
+  stayOpenHint: 'Puedes planificar a mano, o cambiar abajo la dotación, la disponibilidad o las reglas.',
+  whyOpen: 'Por qué nadie está libre',
+  conflict: {
+    leave: 'Ausencia',
+    working: 'Ya con turno',
+    restDay: 'Descanso planificado',
+    unavailableDay: 'Día no disponible',
+    excludedTemplate: 'Nunca este turno',
+    templateLimit: 'Límite semanal del turno',
+    minRestHours: 'Descanso insuficiente',
+    maxDaysInRow: 'Demasiados días seguidos',
+    maxWeeklyHours: 'Demasiadas horas esa semana',
+    minDaysInRow: 'Muy pocos días seguidos',
+    minDaysOffInRow: 'Muy pocos días libres seguidos',
+    maxWeekends: 'Demasiados fines de semana',
+  },
+  hoursOf: '{{hours}} de {{target}}',
+  inputs: 'En qué se basa',
+  applied_one: '{{count}} turno cubierto',
+  applied_other: '{{count}} turnos cubiertos',
+  roster: 'Cuadrante propuesto',
+  belowContracts:
+    'En total son {{hours}} menos que en los contratos. Solo se añaden los turnos que pide la dotación.',
+  aboveContracts: 'En total son {{hours}} más que en los contratos, porque la dotación tiene prioridad.',
+} satisfies Catalogue['autofill'];

@@ -1,3 +1,11 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['cover'];
+export default {
+  title: 'Dotación',
+  caption: 'Personas necesarias por turno',
+  intro: '¿Cuántas personas necesita cada turno? Más y menos cambian toda la semana.',
+  takeFrom: 'Usar las cifras del {{week}}',
+  more: '{{name}}: uno más cada día',
+  fewer: '{{name}}: uno menos cada día',
+  saved: 'Dotación guardada',
+} satisfies Catalogue['cover'];

@@ -29,4 +29,22 @@ export default {
     maxWeekends_one: '{{count}} fin de semana trabajado en {{window}} semanas. El límite es {{limit}}.',
     maxWeekends_other: '{{count}} fines de semana trabajados en {{window}} semanas. El límite es {{limit}}.',
   },
+  caption: 'Descanso, días seguidos, horas semanales',
+  intro:
+    'Un turno que incumple una regla muestra un aviso y se puede guardar igualmente. Son tus propios límites, no asesoramiento legal.',
+  about: {
+    minRestHours: 'La pausa de un turno partido no cuenta',
+    maxDaysInRow: 'Días de trabajo sin un día libre',
+    maxWeeklyHours: 'Las pausas no cuentan',
+    minDaysInRow: 'Evita días de trabajo sueltos',
+    minDaysOffInRow: 'Evita días libres sueltos',
+    maxWeekends: 'Fines de semana con trabajo en cuatro semanas',
+  },
+  unit: {
+    hours: 'Horas',
+    days: 'Días',
+    weekends: 'Fines de semana',
+  },
+  reset: 'Usar los límites predeterminados',
+  saved: 'Reglas guardadas',
 } satisfies Catalogue['workingTime'];

@@ -1,3 +1,42 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['autofill'];
+export default {
+  title: 'Remplissage auto',
+  needsCover: 'Indiquez combien de personnes il faut par poste, et l’appli planifie le reste.',
+  setCover: 'Définir l’effectif',
+  length: 'Semaines à remplir',
+  weeks_one: '{{count}} semaine',
+  weeks_other: '{{count}} semaines',
+  fillPast: 'Remplir aussi les jours passés',
+  searching: 'Recherche du meilleur planning…',
+  stop: 'Arrêter et voir le meilleur trouvé',
+  another: 'Essayer une autre proposition',
+  allFilled: 'Tous les postes vacants sont pourvus, sans enfreindre de règle.',
+  nothingOpen: 'L’effectif de ces jours est déjà complet.',
+  stayOpen_one: '{{count}} poste reste vacant.',
+  stayOpen_other: '{{count}} postes restent vacants.',
+  stayOpenHint: 'Planifiez à la main, ou modifiez ci-dessous l’effectif, les disponibilités ou les règles.',
+  whyOpen: 'Pourquoi personne n’est libre',
+  conflict: {
+    leave: 'Absence',
+    working: 'Déjà en poste',
+    restDay: 'Repos prévu',
+    unavailableDay: 'Jour indisponible',
+    excludedTemplate: 'Jamais ce poste',
+    templateLimit: 'Limite hebdomadaire du poste',
+    minRestHours: 'Repos insuffisant',
+    maxDaysInRow: 'Trop de jours d’affilée',
+    maxWeeklyHours: 'Trop d’heures dans la semaine',
+    minDaysInRow: 'Trop peu de jours d’affilée',
+    minDaysOffInRow: 'Trop peu de jours de repos d’affilée',
+    maxWeekends: 'Trop de week-ends',
+  },
+  hoursOf: '{{hours}} sur {{target}}',
+  inputs: 'Ce qui est pris en compte',
+  applied_one: '{{count}} poste pourvu',
+  applied_other: '{{count}} postes pourvus',
+  roster: 'Planning proposé',
+  belowContracts:
+    'Au total, c’est {{hours}} de moins que les contrats. Seuls les postes prévus par l’effectif sont ajoutés.',
+  aboveContracts: 'Au total, c’est {{hours}} de plus que les contrats, car l’effectif passe en premier.',
+} satisfies Catalogue['autofill'];

@@ -29,4 +29,22 @@ export default {
     maxWeekends_one: '{{count}} week-end travaillé en {{window}} semaines. La limite est de {{limit}}.',
     maxWeekends_other: '{{count}} week-ends travaillés en {{window}} semaines. La limite est de {{limit}}.',
   },
+  caption: 'Repos, jours d’affilée, heures par semaine',
+  intro:
+    'Un poste qui enfreint une règle déclenche une alerte et peut tout de même être enregistré. Ce sont vos propres limites, pas un conseil juridique.',
+  about: {
+    minRestHours: 'La coupure d’une même journée ne compte pas',
+    maxDaysInRow: 'Jours de travail sans jour de repos',
+    maxWeeklyHours: 'Les pauses ne comptent pas',
+    minDaysInRow: 'Évite les jours de travail isolés',
+    minDaysOffInRow: 'Évite les jours de repos isolés',
+    maxWeekends: 'Week-ends travaillés sur quatre semaines',
+  },
+  unit: {
+    hours: 'Heures',
+    days: 'Jours',
+    weekends: 'Week-ends',
+  },
+  reset: 'Utiliser les limites par défaut',
+  saved: 'Règles enregistrées',
 } satisfies Catalogue['workingTime'];

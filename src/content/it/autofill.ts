@@ -1,3 +1,43 @@
 import type { Catalogue } from '../catalogue';
 
-export default {} satisfies Catalogue['autofill'];
+export default {
+  title: 'Riempimento automatico',
+  needsCover: 'Indica quante persone servono per ogni turno: al resto pensa l’app.',
+  setCover: 'Imposta l’organico',
+  length: 'Settimane da riempire',
+  weeks_one: '{{count}} settimana',
+  weeks_other: '{{count}} settimane',
+  fillPast: 'Riempi anche i giorni passati',
+  searching: 'Ricerca del piano migliore…',
+  stop: 'Ferma e mostra il migliore finora',
+  another: 'Prova un’altra proposta',
+  allFilled: 'Copre tutti i turni scoperti senza violare regole.',
+  nothingOpen: 'Questi giorni sono già coperti.',
+  stayOpen_one: '{{count}} turno resta scoperto.',
+  stayOpen_other: '{{count}} turni restano scoperti.',
+  stayOpenHint: 'Puoi pianificare a mano, o cambiare qui sotto organico, disponibilità o regole.',
+  whyOpen: 'Perché nessuno è libero',
+  conflict: {
+    leave: 'Assenza',
+    working: 'Già al lavoro',
+    restDay: 'Riposo pianificato',
+    unavailableDay: 'Giorno non disponibile',
+    excludedTemplate: 'Mai questo turno',
+    templateLimit: 'Limite settimanale del turno',
+    minRestHours: 'Troppo poco riposo',
+    maxDaysInRow: 'Troppi giorni di fila',
+    maxWeeklyHours: 'Troppe ore nella settimana',
+    minDaysInRow: 'Troppo pochi giorni di fila',
+    minDaysOffInRow: 'Troppo pochi giorni liberi di fila',
+    maxWeekends: 'Troppi weekend',
+  },
+  hoursOf: '{{hours}} su {{target}}',
+  inputs: 'Su cosa si basa',
+  applied_one: '{{count}} turno assegnato',
+  applied_other: '{{count}} turni assegnati',
+  roster: 'Turni proposti',
+  belowContracts:
+    'In totale sono {{hours}} in meno rispetto ai contratti. Vengono aggiunti solo i turni richiesti dall’organico.',
+  aboveContracts:
+    'In totale sono {{hours}} in più rispetto ai contratti, perché l’organico ha la precedenza.',
+} satisfies Catalogue['autofill'];

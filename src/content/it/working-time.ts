@@ -29,4 +29,22 @@ export default {
     maxWeekends_one: '{{count}} weekend di lavoro in {{window}} settimane. Il limite è {{limit}}.',
     maxWeekends_other: '{{count}} weekend di lavoro in {{window}} settimane. Il limite è {{limit}}.',
   },
+  caption: 'Riposo, giorni di fila, ore settimanali',
+  intro:
+    'Un turno che viola una regola mostra un avviso e si può salvare comunque. Sono limiti tuoi, non una consulenza legale.',
+  about: {
+    minRestHours: 'La pausa di un turno spezzato non conta',
+    maxDaysInRow: 'Giorni di lavoro senza un giorno libero',
+    maxWeeklyHours: 'Le pause non contano',
+    minDaysInRow: 'Evita giorni di lavoro isolati',
+    minDaysOffInRow: 'Evita giorni liberi isolati',
+    maxWeekends: 'Weekend di lavoro in quattro settimane',
+  },
+  unit: {
+    hours: 'Ore',
+    days: 'Giorni',
+    weekends: 'Weekend',
+  },
+  reset: 'Usa i limiti predefiniti',
+  saved: 'Regole salvate',
 } satisfies Catalogue['workingTime'];

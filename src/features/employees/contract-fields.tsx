@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { NumberField } from '@/components/fields/number-field';
 import { useWording } from '@/components/use-wording';
 import { Card, Footnote } from '@/design-system/card';
 import { ChipSet } from '@/design-system/chip';
@@ -11,7 +12,6 @@ import { CONTRACT_RULES, withDailyHours, type TypedContract } from '@/models/emp
 import { toggled } from '@/models/lists';
 import { useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors';
-import { NumberField } from './number-field';
 
 type Props = { value: TypedContract; onChange: (contract: TypedContract) => void };
 

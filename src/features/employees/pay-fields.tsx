@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NumberField } from '@/components/fields/number-field';
 import { TimeField } from '@/components/fields/date-time-fields';
 import { Card, Footnote, Section } from '@/design-system/card';
 import { SideBySide } from '@/design-system/layout';
@@ -11,7 +12,6 @@ import { hasNightWindow, PREMIUM_RULE, type TypedPay } from '@/models/pay/typed-
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveEmployees } from '@/store/selectors';
 import type { EmployeeDraft } from './employee-draft';
-import { NumberField } from './number-field';
 import { RateFields } from './rate-fields';
 
 type Props = {

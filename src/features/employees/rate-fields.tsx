@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NumberField } from '@/components/fields/number-field';
 import { DateField } from '@/components/fields/date-time-fields';
 import { useWording } from '@/components/use-wording';
 import { Button, IconButton } from '@/design-system/button';
@@ -10,7 +11,6 @@ import { space } from '@/design-system/tokens';
 import { firstShiftDate } from '@/models/figures/planned-span';
 import { RATE_RULE, repeatsStart, suggestedStart, type TypedRate } from '@/models/pay/typed-pay';
 import { useData, useToday } from '@/store/hooks';
-import { NumberField } from './number-field';
 
 type Props = {
   employeeId: string;

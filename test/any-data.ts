@@ -34,7 +34,7 @@ export const anyData = fc
       teamMode: flag,
       language: fc.constantFrom(...LANGUAGES),
       reminderLeadMin: fc.nat(600),
-      rosterName: text,
+      rosterAliases: fc.array(fc.record({ name: text, employeeId }), { maxLength: 2 }),
     }),
     employees: fc.tuple(employee('me'), employee('dana')),
     templates: fc.tuple(template('first'), template('second')),
@@ -50,16 +50,14 @@ export const anyData = fc
       clockChangeMin: fc.constantFrom(-60, 60),
     }),
     patterns: days(7, 7).map((week) => [{ id: 'week', name: 'Week', days: week }]),
-    rotations: fc
-      .tuple(days(2, 12), date)
-      .map(([cycle, firstDay]) => [
-        {
-          id: 'cycle',
-          name: 'Cycle',
-          days: cycle,
-          followers: [{ employeeId: 'me', firstDay, until: firstDay }],
-        },
-      ]),
+    rotations: fc.tuple(days(2, 12), date).map(([cycle, firstDay]) => [
+      {
+        id: 'cycle',
+        name: 'Cycle',
+        days: cycle,
+        followers: [{ employeeId: 'me', firstDay, until: firstDay }],
+      },
+    ]),
     timeOff: listOf((own) => aTimeOff(own.startDate ?? '2026-01-01', '2030-01-01', own), {
       employeeId,
       startDate: date,

@@ -29,7 +29,7 @@ it.each([
   events.changesApplied({
     add: [aShift({ date: '2027-01-01' })],
     remove: DATA.shifts['2026-09'],
-    settings: { rosterName: 'Dana' },
+    settings: { lastBrush: 'night' },
   }),
   events.templateDeleted({ templateId: 'night', keepShifts: false }),
   events.noteDeleted('note'),

@@ -4,7 +4,7 @@ import { toIsoDate } from '@/models/dates/iso-date';
 import { settingsChanged } from '@/store/data-events';
 import { useAppStore, usePorts } from '@/store/hooks';
 import { useLongTask } from '../use-long-task';
-import { loadBackupFormat } from './backup-format';
+import { loadFileFormats } from '@/formats/load-file-formats';
 
 /** Backs up what is in memory, so it works while saving fails. */
 export function useBackup(): { share: number | undefined; create: () => Promise<void> } {
@@ -15,7 +15,7 @@ export function useBackup(): { share: number | undefined; create: () => Promise<
 
   const create = (): Promise<void> =>
     run(async (report) => {
-      const { writeBackup } = await loadBackupFormat();
+      const { writeBackup } = await loadFileFormats();
       const { data } = store.getState();
       const stamp = { lastBackupAt: now().toISOString() };
       const bytes = await writeBackup({ ...data, settings: { ...data.settings, ...stamp } }, report);

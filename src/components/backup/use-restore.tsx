@@ -8,7 +8,7 @@ import type { PlannerData } from '@/models/planner-data';
 import { fail, type Result } from '@/models/result';
 import { usePorts } from '@/store/hooks';
 import { useLongTask } from '../use-long-task';
-import { loadBackupFormat } from './backup-format';
+import { loadFileFormats } from '@/formats/load-file-formats';
 import { RestoreSheet } from './restore-sheet';
 
 type Outcome = Result<PlannerData, BackupFailure | { code: 'unreadable'; place?: undefined }>;
@@ -24,7 +24,7 @@ export function useRestore(): { pick: () => void; status: ReactNode } {
     const file = await files.pick();
     if (!file) return undefined;
     if (isPastBackupLimit(file.size)) return fail({ code: 'tooLarge' });
-    return run(async (report) => (await loadBackupFormat()).readBackup(await file.read(), report));
+    return run(async (report) => (await loadFileFormats()).readBackup(await file.read(), report));
   }
 
   function pick(): void {

@@ -30,7 +30,8 @@ export function writeShiftFile(
       name: name ?? '',
       color: colorHex,
       icon: name && icon,
-      isRest: shift.isRest || undefined,
+      // With `start` equal to `end`, only `isRest` distinguishes a rest day from a 24-hour shift.
+      isRest: shift.isRest || (shift.start === shift.end ? false : undefined),
       clockChangeMin: shift.clockChangeMin || undefined,
       note: (withNotes && shift.note) || undefined,
     };

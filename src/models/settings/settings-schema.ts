@@ -27,8 +27,8 @@ export const settingsSchema = v.object({
   lastBrush: optionalField(v.string()),
   /** What the codes in an employer's roster mean, as the user last answered. */
   rosterCodes: optionalField(v.record(v.string(), codeMeaningSchema)),
-  /** The user's own row in an employer's roster. */
-  rosterName: optionalField(v.string()),
+  /** Names in imported rosters that the user assigned to an existing employee. */
+  rosterAliases: optionalField(v.array(v.object({ name: v.string(), employeeId: idField }))),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

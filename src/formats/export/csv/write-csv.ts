@@ -1,6 +1,7 @@
 import { perKey } from '@/models/lists';
 import type { Formatters } from '@/models/locale/formatters';
 import type { Wording } from '@/models/locale/wording';
+import { loadFileFormats } from '../../load-file-formats';
 import { ignoreProgress, type ReportProgress } from '../../progress';
 import { inSteps, SHIFTS_PER_STEP } from '../in-steps';
 import type { Roster } from '../roster';
@@ -29,7 +30,7 @@ export async function writeCsv(
   { wording: { t, format } }: { wording: Wording },
   report: ReportProgress = ignoreProgress,
 ): Promise<string> {
-  const { unparse } = (await import('papaparse')).default;
+  const { unparse } = (await loadFileFormats()).Papa;
   const { decimal, delimiter } = punctuationOf(format);
   const lines = (rows: unknown[][]): string =>
     `${unparse(rows, { delimiter, quotes: needsQuotes, escapeFormulae: FORMULA_START })}\r\n`;

@@ -1,4 +1,5 @@
 import type { Wording } from '@/models/locale/wording';
+import { loadFileFormats } from '../../load-file-formats';
 import { ignoreProgress, type ReportProgress } from '../../progress';
 import { stageOf } from '../in-steps';
 import type { Roster } from '../roster';
@@ -11,7 +12,7 @@ export async function writeWorkbook(
   { wording, withAmounts = false }: { wording: Wording; withAmounts?: boolean },
   report: ReportProgress = ignoreProgress,
 ): Promise<Uint8Array> {
-  const writeExcelFile = (await import('write-excel-file/universal-single-thread')).default;
+  const { writeExcelFile } = await loadFileFormats();
   const sheets = [
     await shiftsSheet(wording, roster, stageOf(report, 0, 0.15)),
     await gridSheet(wording, roster, stageOf(report, 0.15, 0.4)),

@@ -1,0 +1,86 @@
+import type { IsoDate } from '@/models/dates/iso-date';
+import type { SkippedEntry, SkipReason } from '@/models/importing/file-roster';
+import { groupBy } from '@/models/lists';
+import { fail, succeed, type Result } from '@/models/result';
+import { inSteps, SHIFTS_PER_STEP } from '../../export/in-steps';
+import type { ReportProgress } from '../../progress';
+import { formatExcerpt } from '../cells/sheet';
+import { IMPORT_LIMITS, type ImportError } from '../import-limits';
+import type { Layout, RawEntry } from '../layout/layout';
+import { createEntryFactory } from './event-entry';
+import { parseEvent } from './parse-event';
+import { getOccurrences, hasUnboundedRule } from './recurrence';
+import { createZoneLookup } from './time-zones';
+
+type ComponentText = { lineNumber: number; text: string };
+
+/** Components are parsed separately, so that an invalid one has a line number and does not affect the others. */
+function splitComponents(text: string, name: string): ComponentText[] {
+  const markers = [...text.matchAll(new RegExp(`^(BEGIN|END):${name}`, 'gim'))];
+  const components: ComponentText[] = [];
+  let lineNumber = 1;
+  let nextLineBreak = text.indexOf('\n');
+  markers.forEach((marker, index) => {
+    if (marker[1]?.toUpperCase() !== 'BEGIN') return;
+    while (nextLineBreak >= 0 && nextLineBreak < marker.index) {
+      lineNumber++;
+      nextLineBreak = text.indexOf('\n', nextLineBreak + 1);
+    }
+    components.push({
+      lineNumber,
+      text: `${text.slice(marker.index, markers[index + 1]?.index)}END:${name}`,
+    });
+  });
+  return components;
+}
+
+function toSkippedEntry({ lineNumber, text }: ComponentText, reason: SkipReason): SkippedEntry {
+  const summary = /^SUMMARY.*?:(.*)/im.exec(text)?.[1] ?? '';
+  const start = /^DTSTART.*:(.*)/im.exec(text)?.[1] ?? '';
+  return { rowNumber: lineNumber, text: formatExcerpt([summary, start]), reason };
+}
+
+export async function parseCalendar(
+  text: string,
+  today: IsoDate,
+  report: ReportProgress,
+): Promise<Result<Layout, ImportError>> {
+  if (!/END:VCALENDAR/i.test(text.trimEnd().slice(-200))) return fail({ code: 'damaged' });
+  const components = splitComponents(text, 'VEVENT');
+  if (components.length > IMPORT_LIMITS.entries) return fail({ code: 'entries' });
+  const findZone = createZoneLookup(splitComponents(text, 'VTIMEZONE').map((component) => component.text));
+  const batches = await inSteps(components, SHIFTS_PER_STEP, report, (batch) =>
+    batch.map((component) => ({ component, parsed: parseEvent(component.text, findZone) })),
+  );
+  const results = batches.flat();
+  const overrides = results.flatMap(({ parsed }) =>
+    parsed.ok && parsed.value.recurrenceId ? parsed.value : [],
+  );
+  const overridesByUid = groupBy(overrides, ({ properties }) => properties.uid);
+
+  const createEntry = createEntryFactory();
+  const todayWallTime = Date.parse(today);
+  const entries: RawEntry[] = [];
+  const skipped: SkippedEntry[] = [];
+  let recurrenceCount = 0;
+  for (const { component, parsed } of results) {
+    if (!parsed.ok || parsed.value.properties.status?.toUpperCase() === 'CANCELLED') {
+      skipped.push(toSkippedEntry(component, parsed.ok ? 'cancelled' : parsed.error));
+      continue;
+    }
+    const event = parsed.value;
+    const overridden = overridesByUid
+      .get(event.properties.uid)
+      ?.flatMap(({ recurrenceId }) => recurrenceId ?? []);
+    const starts = getOccurrences(event, overridden ?? [], todayWallTime);
+    if (!starts.ok) {
+      skipped.push(toSkippedEntry(component, starts.error));
+      continue;
+    }
+    if (hasUnboundedRule(event)) skipped.push(toSkippedEntry(component, 'unboundedRecurrence'));
+    if (starts.value.length > 1) recurrenceCount += starts.value.length;
+    if (recurrenceCount > IMPORT_LIMITS.recurrences) return fail({ code: 'recurrences' });
+    for (const start of starts.value) entries.push(createEntry(event, start, component.lineNumber));
+  }
+  return succeed({ entries, dates: entries.map(({ date }) => date), skipped, title: {} });
+}

@@ -1,0 +1,45 @@
+process.env.TZ = 'Europe/Berlin';
+
+// Name prefixes of the packages that publish ES modules, JSX or Flow for React Native.
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  'lucide-react-native',
+  '@shopify',
+  'gifted-charts-core',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+];
+
+function createProject(platform) {
+  const babelTransform = [
+    'babel-jest',
+    {
+      presets: ['babel-preset-expo'],
+      // The preset leaves import() to Metro, and Jest's CommonJS runtime cannot execute it.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+      // supportsReactCompiler compiles the components as the release build does.
+      caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+    },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/native'],
+    testMatch: ['**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    // The first pattern must equal the preset's key to replace its entry.
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  maxWorkers: 2,
+  // With a cold cache, the first test that renders a screen also transpiles most of the app.
+  testTimeout: 180_000,
+};

@@ -10,6 +10,7 @@ type Picture = {
   ground?: string;
   lark?: string;
   sun?: string;
+  outputDirectory?: string;
 };
 
 const WHITE = { lark: '#FFFFFF', sun: '#FFFFFF' };
@@ -24,11 +25,16 @@ const PICTURES: Record<string, Picture> = {
   'monochrome-icon': { pixels: 1024, share: 0.52, ...WHITE },
   'notification-icon': { pixels: 96, share: 1, ...WHITE },
   'splash-light': { pixels: 1024, share: 0.52, lark: COLORS.light.accent, sun: PALETTE.orange },
+  'icon-192': { pixels: 192, share: 0.72, ground: NIGHT_SKY, outputDirectory: 'public' },
+  'icon-512': { pixels: 512, share: 0.72, ground: NIGHT_SKY, outputDirectory: 'public' },
+  'icon-maskable': { pixels: 512, share: 0.58, ground: NIGHT_SKY, outputDirectory: 'public' },
 };
 
 const shapes = readFileSync('assets/brand/mark.svg', 'utf8').replace(/<\/?svg[^>]*>/g, '');
 
-for (const [name, { pixels, share, ground, lark, sun }] of Object.entries(PICTURES)) {
+for (const [name, { pixels, share, ground, lark, sun, outputDirectory = 'assets/brand' }] of Object.entries(
+  PICTURES,
+)) {
   const side = 100 / share;
   const corner = (100 - side) / 2;
   const colours = lark ? `<style>.lark{fill:${lark}}.sun{fill:${sun}}</style>` : '';
@@ -36,5 +42,5 @@ for (const [name, { pixels, share, ground, lark, sun }] of Object.entries(PICTUR
   void sharp(Buffer.from(svg))
     .flatten(ground ? { background: ground } : false)
     .png()
-    .toFile(`assets/brand/${name}.png`);
+    .toFile(`${outputDirectory}/${name}.png`);
 }

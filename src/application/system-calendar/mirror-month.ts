@@ -1,7 +1,7 @@
 import { checksumOf } from '@/formats/stored/checksum';
 import { monthRange, type IsoMonth } from '@/models/dates/date-range';
 import { addDays, toLocalDate } from '@/models/dates/iso-date';
-import { eventMark, type CalendarEvent } from '@/models/system-calendar/shift-event';
+import { formatEventMarker, type CalendarEvent } from '@/models/system-calendar/shift-event';
 import type { FoundEvent, SystemCalendar } from '../ports/system-calendar';
 import type { EventLedger } from './event-ledger';
 
@@ -24,7 +24,8 @@ function eventFinder(
   const { from, to } = monthRange(month);
   let listed: FoundEvent[] | undefined;
   return async (shiftId, eventId) => {
-    const isOurs = (event?: FoundEvent): boolean => event?.notes.includes(eventMark(shiftId)) ?? false;
+    const isOurs = (event?: FoundEvent): boolean =>
+      event?.notes.includes(formatEventMarker(month, shiftId)) ?? false;
     if (eventId !== undefined && isOurs(await system.find(eventId))) return eventId;
     if (calendarId === undefined) return undefined;
     listed ??= await system.list(

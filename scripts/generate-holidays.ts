@@ -3,6 +3,7 @@ import Holidays, { type HolidaysTypes } from 'date-holidays';
 import { LANGUAGES, type Language } from '@/content/languages';
 import type { HolidayTable, Translated } from '@/models/holidays/public-holidays';
 import { groupBy } from '@/models/lists';
+import { capitalised } from '@/models/locale/formatters';
 
 const TARGET = 'src/models/holidays/public-holidays.generated.json';
 const CREDIT =
@@ -30,7 +31,8 @@ function daysAt(place: Place, language: Language): HolidaysTypes.Holiday[] {
   const local = calendar.getLanguages();
   // The local spelling first ("Labor Day" in the US), and the local name where there is no translation.
   calendar.setLanguages([...local.filter((tag) => tag.startsWith(language)), language, ...local]);
-  return YEARS.flatMap((year) => calendar.getHolidays(year));
+  const days = YEARS.flatMap((year) => calendar.getHolidays(year));
+  return days.map((day) => ({ ...day, name: capitalised(day.name) }));
 }
 
 function holidaysAt(place: Place): Found[] {

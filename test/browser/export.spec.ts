@@ -1,11 +1,21 @@
 import readExcelFile from 'read-excel-file/node';
 import { payTermsOf } from '@/models/pay/pay-terms';
 import { generateData } from '../../dev/demo/generate-data';
-import { ME } from '../builders';
+import { anEmployee, aShift, ME, someData } from '../builders';
 import { DANA, septemberTeam } from '../rosters';
 import { expect, test } from './fixtures';
 
 const SEPTEMBER = 'from=2026-09-01&to=2026-09-30';
+
+/** Stubs `window.print` and returns the array that receives the HTML of each print job. */
+async function capturePrintJobs(page) {
+  const printJobs = [];
+  await page.exposeFunction('recordPrintJob', (html) => printJobs.push(html));
+  await page.addInitScript(() => {
+    window.print = () => window.top.recordPrintJob(window.frameElement.srcdoc);
+  });
+  return printJobs;
+}
 
 test('one tap hands over each file, for the chosen period and people', async ({ app }) => {
   await app.open('/export?from=2026-11-01&to=2026-11-30', { data: septemberTeam() });
@@ -49,20 +59,16 @@ test('the spreadsheet needs Pro, and holds amounts only when they are ticked', a
 });
 
 test('a week of 32 people prints on one sheet, and so does one person’s month', async ({ app, context }) => {
-  const printed = [];
-  await app.page.exposeFunction('keepPrinted', (html) => printed.push(html));
-  await app.page.addInitScript(() => {
-    window.print = () => window.top.keepPrinted(window.frameElement.srcdoc);
-  });
+  const printJobs = await capturePrintJobs(app.page);
   await app.open(`/export?${SEPTEMBER}`, {
     data: generateData({ people: 32, years: 0.5, today: '2026-09-01' }),
   });
 
   async function print() {
     await app.id('export-pdf').click();
-    await expect.poll(() => printed.length).toBe(1);
+    await expect.poll(() => printJobs.length).toBe(1);
     const paper = await context.newPage();
-    await paper.setContent(printed.pop());
+    await paper.setContent(printJobs.pop());
     const pdf = await paper.pdf({ preferCSSPageSize: true });
     await paper.close();
     return { sheets: pdf.toString('latin1').match(/\/Type \/Page\b/g).length };
@@ -114,4 +120,42 @@ test('a failure to share is shown, and the next try works', async ({ app }) => {
   expect((await app.download(app.button('Send shift file'))).name).toBe(
     'Shifts-Dana-2026-08-31_2026-09-06.shiftfile',
   );
+});
+
+test('the Send screen prints the team’s roster for its period', async ({ app }) => {
+  const printJobs = await capturePrintJobs(app.page);
+  await app.open('/send', { data: septemberTeam() });
+  await app.button('Print the roster').click();
+  await expect.poll(() => printJobs[0]).toMatch(/Week 36.*Dana/s);
+});
+
+test('the Send screen lists only the employees selected in Export', async ({ app }) => {
+  const employees = [ME, DANA, anEmployee({ name: 'Luca' })];
+  await app.open(`/export?${SEPTEMBER}`, { data: septemberTeam({ employees }) });
+  await app.id('export-employees').click();
+  await app.checkbox('Me').click();
+  await app.button('Done').click();
+  await app.id('export-shiftfile').click();
+  await expect(app.button(/^Send shift file to (Dana|Luca)/)).toHaveCount(2);
+  await expect(app.button('Send shift file to Me')).toBeHidden();
+});
+
+test('an employee without shifts gets an empty shift file that covers the period', async ({ app }) => {
+  const employees = [ME, DANA, anEmployee({ name: 'Luca' })];
+  await app.open(`/send?${SEPTEMBER}`, { data: septemberTeam({ employees }) });
+  const file = await app.download(app.button('Send shift file to Luca'));
+  expect(JSON.parse(file.buffer)).toMatchObject({
+    range: { from: '2026-09-01', to: '2026-09-30' },
+    shifts: [],
+  });
+});
+
+test('a user in single mode adds their name from Export', async ({ app }) => {
+  await app.open(`/export?${SEPTEMBER}`, { data: someData({ shifts: [aShift()] }) });
+  await app.button(/^Add your name/).click();
+  await app.field('Name').fill('Ana Ruiz');
+  await app.button('Save').click();
+  const file = await app.download(app.id('export-csv'));
+  expect(String(file.buffer)).toContain('2026-09-02,Ana Ruiz,');
+  await expect(app.button(/^Add your name/)).toBeHidden();
 });

@@ -1,5 +1,5 @@
 import { payTermsOf } from '@/models/pay/pay-terms';
-import { anEmployee, aShift, aShiftOf, ME, NIGHT, someData } from '../builders';
+import { anEmployee, aShift, aShiftOf, aTimeOff, ME, NIGHT, someData } from '../builders';
 import { expect, test } from './fixtures';
 
 test('check 4: a 10-hour shift on an 8-hour contract shows 2 h of overtime', async ({ app }) => {
@@ -32,7 +32,9 @@ test('check 4: a 10-hour shift on an 8-hour contract shows 2 h of overtime', asy
   await expect(app.id('bar-value')).toHaveText(secondDay);
 });
 
-test('a Saturday night pays 260, or 243.75 with a break, and a raise leaves both alone', async ({ app }) => {
+test('pay worked example: a Saturday night pays 260, or 243.75 with a break, and a raise leaves both alone', async ({
+  app,
+}) => {
   const shifts = [
     aShiftOf(NIGHT, '2026-08-08', { breakMin: 30 }),
     aShiftOf(NIGHT, '2026-09-05'),
@@ -91,4 +93,40 @@ test('the year is locked until Pro is bought', async ({ app }) => {
   await expect(app.id('stat-hours')).toHaveText('16 h');
   await app.button('Show as a list').click();
   await expect(app.text('February')).toBeVisible();
+});
+
+test('Stats lists the approved time off that falls in the month', async ({ app }) => {
+  const timeOff = [
+    aTimeOff('2026-08-31', '2026-09-02'),
+    aTimeOff('2026-09-07', '2026-09-07', { type: 'permit', startTime: '10:00', endTime: '11:30' }),
+    aTimeOff('2026-09-14', '2026-09-15', { type: 'sick', status: 'rejected' }),
+  ];
+  await app.open('/stats?month=2026-09', { data: someData({ timeOff }) });
+  await expect(app.id('stat-vacation')).toHaveText('2 days');
+  await expect(app.id('stat-permit')).toHaveText('1.5 h');
+  await expect(app.id('stat-sick')).toBeHidden();
+});
+
+test('a missing rate can be added from the cost list', async ({ app }) => {
+  const dana = anEmployee();
+  const self = { ...ME, pay: { ...payTermsOf(ME), rates: [{ from: '2026-01-01', perHour: 10 }] } };
+  const shifts = [aShift(), aShift({ employeeId: dana.id })];
+  await app.open('/stats', {
+    data: someData({ employees: [self, dana], shifts, settings: { teamMode: true, currency: 'EUR' } }),
+  });
+  await app.button(/^Dana.*No rate/).click();
+  await app.button('Add an hourly rate').click();
+  await app.field('Hourly rate').fill('15');
+  await app.button('Save').click();
+  await expect(app.id('stat-pay')).toHaveText('€200.00');
+});
+
+test('Export opens with the period and the employee selected in Stats', async ({ app }) => {
+  const dana = anEmployee({ id: 'dana' });
+  const shifts = [ME, dana].map(({ id }) => aShift({ employeeId: id, date: '2026-08-12' }));
+  await app.open('/stats?month=2026-08&employee=dana', {
+    data: someData({ employees: [ME, dana], shifts, settings: { teamMode: true } }),
+  });
+  await app.button('Export this period').click();
+  expect((await app.download(app.id('export-csv'))).name).toBe('Shifts-Dana-2026-08.csv');
 });

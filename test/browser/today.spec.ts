@@ -64,3 +64,27 @@ test('Today rolls over at midnight and keeps the running night shift', async ({ 
   await expect(app.id('next-shift')).toContainText('Ends in5 h 59 min');
   await expect(app.button('Order gloves Due today')).toBeVisible();
 });
+
+test('a manager records approved sick leave from Today', async ({ app }) => {
+  const shifts = [aShiftOf(MORNING, '2026-09-01', { employeeId: DANA.id })];
+  await app.open('/today', { data: someData({ ...TEAM, shifts }) });
+  await app.button(/^Add time off/).click();
+  await app.radio('Approved').click();
+  await app.field('Employee').selectOption({ label: 'Dana' });
+  await app.field('Type').selectOption('sick');
+  await app.button('Save').click();
+  await expectCounts(app, { working: 0, pending: 0, absent: 1 });
+});
+
+test('the week’s target excludes approved leave', async ({ app }) => {
+  await app.open('/today', { data: someData({ timeOff: [aTimeOff('2026-09-03', '2026-09-04')] }) });
+  await expect(app.button(/this week/)).toContainText('Target 24 h');
+});
+
+test('the week’s hours open the user’s own Stats for the current month', async ({ app }) => {
+  const shifts = [ME, DANA].map(({ id }) => aShiftOf(MORNING, '2026-09-02', { employeeId: id }));
+  await app.open('/stats?month=2026-03', { data: someData({ ...TEAM, shifts }) });
+  await app.tab('Today').click();
+  await app.button(/this week/).click();
+  await expect(app.id('stat-hours')).toHaveText('8 h');
+});

@@ -8,7 +8,7 @@ export default {
   deleted: 'Notiz gelöscht',
   empty: 'Hier ist Platz für Notizen, Aushänge und Checklisten.',
   search: 'Suchen',
-  searchIn: 'Titel, Text oder Schlagwort',
+  searchIn: 'Text, Schlagwort',
   all: 'Alle',
   noMatch: 'Keine Notiz passt dazu.',
   showAll: 'Alle Notizen zeigen',

@@ -53,7 +53,7 @@ export default {
   employee: 'Person',
   employees: 'Mitarbeitende',
   pro: 'Pro',
-  plusOneDay: '+1 Tag',
+  plusOneDay: '+1 Tag',
   shift: 'Schicht',
   rest: 'Frei',
   holiday: 'Feiertag',

@@ -72,6 +72,9 @@ export default {
     copied: 'Kopiert. Füge den Text in eine Nachricht ein.',
     textFailed: 'Der Text ließ sich nicht teilen. Versuche es erneut.',
     withNotes: 'Notizen mitsenden',
+    print: 'Dienstplan drucken',
   },
   whose: 'Personen auswählen',
+  addName: 'Deinen Namen eintragen',
+  listedAs: 'In Dateien stehst du als „{{name}}“',
 } satisfies Catalogue['exporting'];

@@ -28,9 +28,9 @@ export default {
   stacking:
     'Nacht und Überstunden kommen zum Zuschlag des Tages hinzu. An einem Feiertag am Wochenende gilt der höhere.',
   estimate: 'Geschätzter Bruttolohn',
-  percent: '+{{percent}} %',
+  percent: '+{{percent}} %',
   total: 'Gesamt',
-  notIncluded: 'Nur gearbeitete Schichten. Steuern und bezahlte Abwesenheiten sind nicht enthalten.',
+  notIncluded: 'Gearbeitete und geplante Schichten. Steuern und bezahlte Abwesenheiten sind nicht enthalten.',
   unrated: 'Ohne Stundenlohn, daher nicht enthalten: {{hours}}',
   perEmployee: 'Kosten pro Person',
   noRate: 'Kein Lohn',

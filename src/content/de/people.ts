@@ -36,4 +36,5 @@ export default {
   archivedMeans: 'Erscheint beim Planen nicht mehr. Die Schichten zählen weiter in der Statistik.',
   bringBack: 'Zurückholen',
   broughtBack: '{{name}} ist zurück',
+  nameInExports: 'Steht in exportierten Dateien.',
 } satisfies Catalogue['people'];

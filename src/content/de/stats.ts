@@ -31,4 +31,5 @@ export default {
   },
   byTemplate: 'Stunden nach Vorlage',
   highest: 'Maximum: {{hours}}',
+  exportPeriod: 'Diesen Zeitraum exportieren',
 } satisfies Catalogue['stats'];

@@ -40,7 +40,7 @@ export default {
     days: 'Tage',
     left_one: 'Aus {{year}} ist {{count, number}} Tag übrig.',
     left_other: 'Aus {{year}} sind {{count, number}} Tage übrig.',
-    accept: 'Übertragen',
+    accept: 'Nach {{year}} übertragen',
     decline: 'Nein, danke',
     saved: 'Anspruch für {{year}}: {{days}}',
   },

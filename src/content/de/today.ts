@@ -17,7 +17,6 @@ export default {
   noShiftAhead: 'Du hast keine anstehenden Schichten.',
   nextDays: 'Nächste 7 Tage',
   weekHours: '{{hours}} diese Woche',
-  ofHours: 'von {{hours}}',
   overtime: '{{hours}} Überstunden',
   noOvertime: 'keine Überstunden',
   vacationLeft_one: '{{count, number}} Urlaubstag übrig',
@@ -38,4 +37,5 @@ export default {
   short_other: '{{count}} Personen fehlen',
   back: 'zurück am {{date}}',
   until: 'bis {{date}}',
+  target: 'Soll {{hours}}',
 } satisfies Catalogue['today'];

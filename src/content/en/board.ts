@@ -6,7 +6,7 @@ export default {
   deleted: 'Note deleted',
   empty: 'Keep notes, announcements and checklists here.',
   search: 'Search',
-  searchIn: 'Title, text or tag',
+  searchIn: 'Text or tag',
   all: 'All',
   noMatch: 'No note matches.',
   showAll: 'Show all notes',

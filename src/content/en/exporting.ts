@@ -70,6 +70,9 @@ export default {
     copied: 'Copied. Paste it into a message.',
     textFailed: 'The text could not be shared. Try again.',
     withNotes: 'Include the shifts’ notes',
+    print: 'Print the roster',
   },
   whose: 'Who to include',
+  addName: 'Add your name',
+  listedAs: 'Files list you as “{{name}}”',
 } as const;

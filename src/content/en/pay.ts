@@ -27,7 +27,7 @@ export default {
   estimate: 'Estimated gross pay',
   percent: '+{{percent}}%',
   total: 'Total',
-  notIncluded: 'Worked shifts only. Tax and paid leave are not included.',
+  notIncluded: 'Worked and planned shifts. Tax and paid leave are not included.',
   unrated: 'Left out for lack of a rate: {{hours}}',
   perEmployee: 'Cost per employee',
   noRate: 'No rate',

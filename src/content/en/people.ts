@@ -34,4 +34,5 @@ export default {
   archivedMeans: 'No longer offered when you plan. Their shifts still count in Stats.',
   bringBack: 'Bring back',
   broughtBack: '{{name}} is back',
+  nameInExports: 'Appears in exported files.',
 } as const;

@@ -29,4 +29,5 @@ export default {
   },
   byTemplate: 'Hours by template',
   highest: 'Highest: {{hours}}',
+  exportPeriod: 'Export this period',
 } as const;

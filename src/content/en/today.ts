@@ -15,7 +15,6 @@ export default {
   noShiftAhead: 'You have no shifts coming up.',
   nextDays: 'Next 7 days',
   weekHours: '{{hours}} this week',
-  ofHours: 'of {{hours}}',
   overtime: '{{hours}} overtime',
   noOvertime: 'no overtime',
   vacationLeft_one: '{{count, number}} vacation day left',
@@ -36,4 +35,5 @@ export default {
   short_other: '{{count}} people short',
   back: 'back {{date}}',
   until: 'until {{date}}',
+  target: 'Target {{hours}}',
 } as const;

@@ -8,7 +8,7 @@ export default {
   deleted: 'Nota eliminada',
   empty: 'Guarda aquí notas, avisos y listas de tareas.',
   search: 'Buscar',
-  searchIn: 'Título, texto o etiqueta',
+  searchIn: 'Texto o etiqueta',
   all: 'Todas',
   noMatch: 'Ninguna nota coincide.',
   showAll: 'Mostrar todas las notas',

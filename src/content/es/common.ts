@@ -53,7 +53,7 @@ export default {
   employee: 'Empleado',
   employees: 'Empleados',
   pro: 'Pro',
-  plusOneDay: '+1 día',
+  plusOneDay: '+1 día',
   shift: 'Turno',
   rest: 'Libre',
   holiday: 'Festivo',

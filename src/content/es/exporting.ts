@@ -72,6 +72,9 @@ export default {
     copied: 'Copiado. Pégalo en un mensaje.',
     textFailed: 'No se pudo compartir el texto. Inténtalo de nuevo.',
     withNotes: 'Incluir las notas de los turnos',
+    print: 'Imprimir el cuadrante',
   },
   whose: 'A quién incluir',
+  addName: 'Añade tu nombre',
+  listedAs: 'En los archivos figuras como «{{name}}»',
 } satisfies Catalogue['exporting'];

@@ -28,9 +28,9 @@ export default {
   stacking:
     'Los pluses de noche y horas extra se suman al del día. En un festivo de fin de semana se aplica el mayor.',
   estimate: 'Sueldo bruto estimado',
-  percent: '+{{percent}} %',
+  percent: '+{{percent}} %',
   total: 'Total',
-  notIncluded: 'Solo turnos trabajados. No incluye impuestos ni ausencias pagadas.',
+  notIncluded: 'Turnos trabajados y planificados. No incluye impuestos ni ausencias pagadas.',
   unrated: 'Sin incluir por falta de tarifa: {{hours}}',
   perEmployee: 'Coste por empleado',
   noRate: 'Sin tarifa',

@@ -36,4 +36,5 @@ export default {
   archivedMeans: 'Ya no aparece al planificar. Sus turnos siguen contando en el resumen.',
   bringBack: 'Reactivar',
   broughtBack: '{{name}} vuelve al equipo',
+  nameInExports: 'Aparece en los archivos exportados.',
 } satisfies Catalogue['people'];

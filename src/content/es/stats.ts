@@ -31,4 +31,5 @@ export default {
   },
   byTemplate: 'Horas por plantilla',
   highest: 'Máximo: {{hours}}',
+  exportPeriod: 'Exportar este periodo',
 } satisfies Catalogue['stats'];

@@ -17,7 +17,6 @@ export default {
   noShiftAhead: 'No tienes turnos previstos.',
   nextDays: 'Próximos 7 días',
   weekHours: '{{hours}} esta semana',
-  ofHours: 'de {{hours}}',
   overtime: '{{hours}} extra',
   noOvertime: 'sin horas extra',
   vacationLeft_one: 'Queda {{count, number}} día de vacaciones',
@@ -38,4 +37,5 @@ export default {
   short_other: 'Faltan {{count}} personas',
   back: 'vuelve el {{date}}',
   until: 'hasta el {{date}}',
+  target: 'Objetivo: {{hours}}',
 } satisfies Catalogue['today'];

@@ -8,7 +8,7 @@ export default {
   deleted: 'Note supprimée',
   empty: 'Gardez ici vos notes, annonces et listes de tâches.',
   search: 'Rechercher',
-  searchIn: 'Titre, texte ou étiquette',
+  searchIn: 'Texte ou étiquette',
   all: 'Toutes',
   noMatch: 'Aucune note ne correspond.',
   showAll: 'Afficher toutes les notes',

@@ -53,7 +53,7 @@ export default {
   employee: 'Employé',
   employees: 'Employés',
   pro: 'Pro',
-  plusOneDay: '+1 jour',
+  plusOneDay: '+1 jour',
   shift: 'Poste',
   rest: 'Repos',
   holiday: 'Jour férié',

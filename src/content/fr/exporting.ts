@@ -73,6 +73,9 @@ export default {
     copied: 'Copié. Collez-le dans un message.',
     textFailed: 'Le texte n’a pas pu être partagé. Réessayez.',
     withNotes: 'Inclure les notes des postes',
+    print: 'Imprimer le planning',
   },
   whose: 'Qui inclure',
+  addName: 'Ajouter votre nom',
+  listedAs: 'Les fichiers indiquent « {{name}} »',
 } satisfies Catalogue['exporting'];

@@ -30,7 +30,7 @@ export default {
   estimate: 'Salaire brut estimé',
   percent: '+{{percent}} %',
   total: 'Total',
-  notIncluded: 'Postes travaillés uniquement. Impôts et congés payés non compris.',
+  notIncluded: 'Postes travaillés et prévus. Impôts et congés payés non compris.',
   unrated: 'Non compté faute de taux : {{hours}}',
   perEmployee: 'Coût par employé',
   noRate: 'Pas de taux',

@@ -36,4 +36,5 @@ export default {
   archivedMeans: 'N’apparaît plus dans la planification. Ses postes comptent toujours dans les stats.',
   bringBack: 'Réactiver',
   broughtBack: '{{name}} est de retour',
+  nameInExports: 'Figure dans les fichiers exportés.',
 } satisfies Catalogue['people'];

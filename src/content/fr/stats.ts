@@ -31,4 +31,5 @@ export default {
   },
   byTemplate: 'Heures par modèle',
   highest: 'Maximum : {{hours}}',
+  exportPeriod: 'Exporter cette période',
 } satisfies Catalogue['stats'];

@@ -17,7 +17,6 @@ export default {
   noShiftAhead: 'Vous n’avez aucun poste à venir.',
   nextDays: '7 prochains jours',
   weekHours: '{{hours}} cette semaine',
-  ofHours: 'sur {{hours}}',
   overtime: '{{hours}} supplémentaires',
   noOvertime: 'pas d’heures supplémentaires',
   vacationLeft_one: '{{count, number}} jour de congé restant',
@@ -38,4 +37,5 @@ export default {
   short_other: 'Il manque {{count}} personnes',
   back: 'retour le {{date}}',
   until: 'jusqu’au {{date}}',
+  target: 'Heures dues : {{hours}}',
 } satisfies Catalogue['today'];

@@ -8,7 +8,7 @@ export default {
   deleted: 'Nota eliminata',
   empty: 'Tieni qui note, avvisi e liste di cose da fare.',
   search: 'Cerca',
-  searchIn: 'Titolo, testo o etichetta',
+  searchIn: 'Testo o etichetta',
   all: 'Tutte',
   noMatch: 'Nessuna nota corrisponde.',
   showAll: 'Mostra tutte le note',

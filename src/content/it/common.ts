@@ -53,7 +53,7 @@ export default {
   employee: 'Dipendente',
   employees: 'Dipendenti',
   pro: 'Pro',
-  plusOneDay: '+1 giorno',
+  plusOneDay: '+1 giorno',
   shift: 'Turno',
   rest: 'Riposo',
   holiday: 'Festivo',

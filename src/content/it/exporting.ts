@@ -72,6 +72,9 @@ export default {
     copied: 'Copiato. Incollalo in un messaggio.',
     textFailed: 'Impossibile condividere il testo. Riprova.',
     withNotes: 'Includi le note dei turni',
+    print: 'Stampa il piano turni',
   },
   whose: 'Chi includere',
+  addName: 'Aggiungi il tuo nome',
+  listedAs: 'Nei file compari come «{{name}}»',
 } satisfies Catalogue['exporting'];

@@ -30,7 +30,7 @@ export default {
   estimate: 'Paga lorda stimata',
   percent: '+{{percent}}%',
   total: 'Totale',
-  notIncluded: 'Solo turni lavorati. Tasse e assenze retribuite non sono incluse.',
+  notIncluded: 'Turni lavorati e pianificati. Tasse e assenze retribuite non sono incluse.',
   unrated: 'Escluse perché senza paga oraria: {{hours}}',
   perEmployee: 'Costo per dipendente',
   noRate: 'Senza paga',

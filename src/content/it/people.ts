@@ -36,4 +36,5 @@ export default {
   archivedMeans: 'Non compare più quando pianifichi. I suoi turni contano ancora nelle statistiche.',
   bringBack: 'Riattiva',
   broughtBack: '{{name}} è di nuovo nel team',
+  nameInExports: 'Compare nei file esportati.',
 } satisfies Catalogue['people'];

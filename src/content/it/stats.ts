@@ -31,4 +31,5 @@ export default {
   },
   byTemplate: 'Ore per modello',
   highest: 'Massimo: {{hours}}',
+  exportPeriod: 'Esporta questo periodo',
 } satisfies Catalogue['stats'];

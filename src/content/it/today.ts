@@ -17,7 +17,6 @@ export default {
   noShiftAhead: 'Non hai turni in programma.',
   nextDays: 'Prossimi 7 giorni',
   weekHours: '{{hours}} questa settimana',
-  ofHours: 'su {{hours}}',
   overtime: '{{hours}} di straordinario',
   noOvertime: 'nessuno straordinario',
   vacationLeft_one: '{{count, number}} giorno di ferie rimasto',
@@ -38,4 +37,5 @@ export default {
   short_other: 'Mancano {{count}} persone',
   back: 'rientra {{date}}',
   until: 'fino a {{date}}',
+  target: 'Dovute: {{hours}}',
 } satisfies Catalogue['today'];

@@ -27,7 +27,7 @@ export function TagsField({ draft, onChange }: Props): ReactNode {
       )}
       <TextField
         label={t('board.newTags')}
-        placeholder={t('board.newTagsHint')}
+        hint={t('board.newTagsHint')}
         autoCapitalize="none"
         value={draft.typedTags}
         onChange={(typedTags) => onChange({ typedTags })}

@@ -77,24 +77,22 @@ export function EmployeeEditor({ title, employee, onAddAnother, followsAnother }
 
   return (
     <PushedScreen title={title} footer={footer}>
-      {teamMode && (
-        <Card>
-          <TextField
-            label={t('common.name')}
-            hint={isNew ? t('people.nameIsEnough') : undefined}
-            error={fault && nameErrors[fault]}
-            autoFocus={isNew}
-            autoCapitalize="words"
-            autoCorrect={false}
-            enterKeyHint={isNew ? 'next' : 'done'}
-            submitBehavior={isNew ? 'submit' : 'blurAndSubmit'}
-            onSubmitEditing={() => isNew && save(onAddAnother)}
-            value={draft.name}
-            onChange={(name) => change({ name })}
-          />
-          <ColorField value={draft.colorHex} onChange={(colorHex) => change({ colorHex })} />
-        </Card>
-      )}
+      <Card>
+        <TextField
+          label={t('common.name')}
+          hint={t(isNew ? 'people.nameIsEnough' : 'people.nameInExports')}
+          error={fault && nameErrors[fault]}
+          autoFocus={isNew}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint={isNew ? 'next' : 'done'}
+          submitBehavior={isNew ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={() => isNew && save(onAddAnother)}
+          value={draft.name}
+          onChange={(name) => change({ name })}
+        />
+        {teamMode && <ColorField value={draft.colorHex} onChange={(colorHex) => change({ colorHex })} />}
+      </Card>
       <Section title={t('contract.hoursAndLeave')}>
         <ContractFields value={draft.contract} onChange={(contract) => change({ contract })} />
         {!isNew && <Footnote>{t('contract.appliesToPast')}</Footnote>}

@@ -1,19 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import type { ExportExtras } from '@/application/prepare-export';
 import { PushedScreen } from '@/components/screen';
 import { SystemCalendarSection } from '@/components/system-calendar/system-calendar-section';
 import { useWording } from '@/components/use-wording';
-import { Footnote, RowGroup, Section } from '@/design-system/card';
+import { Footnote, Section } from '@/design-system/card';
 import { ProgressBar } from '@/design-system/progress-bar';
-import { CheckRow } from '@/design-system/row';
 import { showToast } from '@/design-system/toast';
-import { everyonesRoster, hasNotes, isEmptyRoster, narrowedTo } from '@/formats/export/roster';
+import { everyonesRoster, isEmptyRoster, narrowedTo } from '@/formats/export/roster';
 import { rosterTotals } from '@/formats/export/roster-wording';
-import { hasRate } from '@/models/pay/pay-terms';
-import { useData } from '@/store/hooks';
+import { findById } from '@/models/lists';
+import { useAppSelector, useData } from '@/store/hooks';
+import { selectVisibleEmployees } from '@/store/selectors';
 import { EmployeesChoice } from './employees-choice';
 import { isExportable, type QuickRange } from './export-range';
 import { FormatList } from './format-list';
 import { NothingPlanned } from './nothing-planned';
+import { OwnNameRow } from './own-name-row';
 import { RangeChoice } from './range-choice';
 import { useAddressRange } from './use-address-range';
 import { useExport } from './use-export';
@@ -32,10 +35,11 @@ export function ExportScreen(): ReactNode {
   const { t } = wording;
   const data = useData();
   const [range, setRange] = useAddressRange('month');
-  const [chosenIds, setChosenIds] = useState<string[]>();
-  const [withAmounts, setWithAmounts] = useState(false);
-  const [withNotes, setWithNotes] = useState(false);
-  const exporter = useExport({ withAmounts, withNotes });
+  const params = useLocalSearchParams<{ employee?: string }>();
+  const initialEmployee = findById(useAppSelector(selectVisibleEmployees), params.employee);
+  const [chosenIds, setChosenIds] = useState(initialEmployee && [initialEmployee.id]);
+  const [extras, setExtras] = useState<Required<ExportExtras>>({ withAmounts: false, withNotes: false });
+  const exporter = useExport(extras);
 
   const everyone = isExportable(range) ? everyonesRoster(data, range) : undefined;
   const roster = everyone && chosenIds ? narrowedTo(everyone, chosenIds) : everyone;
@@ -55,25 +59,18 @@ export function ExportScreen(): ReactNode {
       {roster && !isEmptyRoster(roster) && (
         <>
           <Section title={rosterTotals(wording, roster)}>
-            <FormatList roster={roster} exporter={exporter} />
+            <FormatList
+              roster={roster}
+              exporter={exporter}
+              employeeIds={chosenIds}
+              extras={extras}
+              onChangeExtras={setExtras}
+            />
             {roster.leftOut.length > 0 && (
               <Footnote>{t('exporting.leftOut', { count: roster.leftOut.length })}</Footnote>
             )}
           </Section>
-          {roster.employees.some(hasRate) && (
-            <RowGroup>
-              <CheckRow title={t('exporting.withAmounts')} value={withAmounts} onChange={setWithAmounts} />
-            </RowGroup>
-          )}
-          {roster.employees.length === 1 && hasNotes(roster) && (
-            <RowGroup>
-              <CheckRow
-                title={t('exporting.withNotesInShiftFile')}
-                value={withNotes}
-                onChange={setWithNotes}
-              />
-            </RowGroup>
-          )}
+          <OwnNameRow roster={roster} />
         </>
       )}
       {roster && (

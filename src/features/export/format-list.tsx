@@ -7,15 +7,16 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import type { ExportFormat } from '@/application/prepare-export';
+import type { ExportExtras, ExportFormat } from '@/application/prepare-export';
 import { LinkRow } from '@/components/link-row';
 import { useIsAllowed, useProGate } from '@/components/pro/pro-gate';
 import { RowGroup } from '@/design-system/card';
 import { Icon, type Glyph } from '@/design-system/icon';
 import { Pill } from '@/design-system/pill';
-import { Row } from '@/design-system/row';
+import { CheckRow, Row } from '@/design-system/row';
 import { useColors } from '@/design-system/theme';
-import { soleEmployee, type Roster } from '@/formats/export/roster';
+import { hasNotes, soleEmployee, type Roster } from '@/formats/export/roster';
+import { hasRate } from '@/models/pay/pay-terms';
 import type { Exporter } from './use-export';
 
 const GLYPHS: Record<ExportFormat, Glyph> = {
@@ -29,7 +30,16 @@ const GLYPHS: Record<ExportFormat, Glyph> = {
 // The others say something about a period of leave too. An empty shift file clears it on the other phone.
 const NEED_SHIFTS: ExportFormat[] = ['csv', 'ics'];
 
-export function FormatList({ roster, exporter }: { roster: Roster; exporter: Exporter }): ReactNode {
+type Props = {
+  roster: Roster;
+  exporter: Exporter;
+  /** The selection to pass on to the Send screen. Undefined selects everyone. */
+  employeeIds: string[] | undefined;
+  extras: Required<ExportExtras>;
+  onChangeExtras: (extras: Required<ExportExtras>) => void;
+};
+
+export function FormatList({ roster, exporter, employeeIds, extras, onChangeExtras }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const withPro = useProGate();
@@ -63,10 +73,17 @@ export function FormatList({ roster, exporter }: { roster: Roster; exporter: Exp
       {row('pdf', isTeam ? t('exporting.about.teamPdf') : undefined)}
       {row('csv')}
       {row('xlsx')}
+      {roster.employees.some(hasRate) && (
+        <CheckRow
+          title={t('exporting.withAmounts')}
+          value={extras.withAmounts}
+          onChange={(withAmounts) => onChangeExtras({ ...extras, withAmounts })}
+        />
+      )}
       {row('ics')}
       {isTeam ? (
         <LinkRow
-          href={{ pathname: '/send', params: roster.range }}
+          href={{ pathname: '/send', params: { ...roster.range, employees: employeeIds?.join(',') } }}
           glyph={GLYPHS.shiftfile}
           title={t('exporting.format.shiftfile')}
           caption={t('exporting.about.teamShiftfile')}
@@ -74,6 +91,13 @@ export function FormatList({ roster, exporter }: { roster: Roster; exporter: Exp
         />
       ) : (
         row('shiftfile')
+      )}
+      {!isTeam && hasNotes(roster) && (
+        <CheckRow
+          title={t('exporting.withNotesInShiftFile')}
+          value={extras.withNotes}
+          onChange={(withNotes) => onChangeExtras({ ...extras, withNotes })}
+        />
       )}
     </RowGroup>
   );

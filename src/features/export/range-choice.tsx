@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChipFilter } from '@/components/chip-filter';
 import { RangeFields } from '@/components/fields/date-time-fields';
 import { Banner } from '@/design-system/banner';
 import { ChipChoice } from '@/design-system/chip';
 import { Column } from '@/design-system/layout';
+import { useLargeText } from '@/design-system/room';
 import type { DateRange } from '@/models/dates/date-range';
 import { useAppSelector, useToday } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors';
@@ -19,9 +21,11 @@ export function RangeChoice({ choices, value, onChange }: Props): ReactNode {
     const { from, to } = quickRange(choice, today, weekStart);
     return from === value.from && to === value.to;
   });
+  // At large text sizes, wrapped chips take a row each and fill the screen.
+  const Chips = useLargeText() ? ChipFilter : ChipChoice;
   return (
     <Column>
-      <ChipChoice
+      <Chips
         label={t('exporting.period')}
         options={choices.map((choice) => ({ value: choice, label: t(`exporting.quick.${choice}`) }))}
         value={chosen}

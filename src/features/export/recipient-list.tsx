@@ -11,7 +11,7 @@ import { Column, Inline } from '@/design-system/layout';
 import { Text } from '@/design-system/text';
 import { useTextScale } from '@/design-system/text-scale';
 import { space } from '@/design-system/tokens';
-import { isEmptyRoster, narrowedTo, type Roster } from '@/formats/export/roster';
+import { narrowedTo, type Roster } from '@/formats/export/roster';
 import { rosterTotals } from '@/formats/export/roster-wording';
 import type { Employee } from '@/models/employees/employee-schema';
 import type { Exporter } from './use-export';
@@ -58,7 +58,6 @@ function RecipientRow({
               compact
               label={t('exporting.send.textShort')}
               aria-label={t('exporting.send.textTo', { name })}
-              disabled={isEmptyRoster(own)}
               onPress={() => sendText(own).then(tick)}
             />
           )}
@@ -68,7 +67,6 @@ function RecipientRow({
             glyph={Send}
             label={t('exporting.send.fileShort')}
             aria-label={t('exporting.send.fileTo', { name })}
-            disabled={isEmptyRoster(own)}
             onPress={() => sendFile('shiftfile', own).then(tick)}
           />
         </Inline>

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Printer from 'lucide-react-native/icons/printer';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +8,20 @@ import { PushedScreen } from '@/components/screen';
 import { Button } from '@/design-system/button';
 import { Footnote, RowGroup } from '@/design-system/card';
 import { CheckRow } from '@/design-system/row';
-import { buildRoster, everyonesRoster, hasNotes, isEmptyRoster } from '@/formats/export/roster';
+import {
+  buildRoster,
+  everyonesRoster,
+  hasNotes,
+  isEmptyRoster,
+  narrowedTo,
+  type Roster,
+} from '@/formats/export/roster';
 import { findById } from '@/models/lists';
 import { useAppSelector, useData } from '@/store/hooks';
 import { selectVisibleEmployees } from '@/store/selectors';
 import { isExportable, type QuickRange } from './export-range';
 import { NothingPlanned } from './nothing-planned';
+import { OwnNameRow } from './own-name-row';
 import { RangeChoice } from './range-choice';
 import { RecipientList } from './recipient-list';
 import { RecipientPreview } from './recipient-preview';
@@ -24,18 +33,34 @@ const QUICK_RANGES: QuickRange[] = ['thisWeek', 'nextWeek', 'thisMonth', 'nextMo
 export function SendScreen(): ReactNode {
   const { t } = useTranslation();
   const data = useData();
-  const address = useLocalSearchParams<{ employee?: string }>();
-  const employee = findById(useAppSelector(selectVisibleEmployees), address.employee);
+  // `employee` opens one person's preview. `employees` limits the list to comma-separated ids.
+  const params = useLocalSearchParams<{ employee?: string; employees?: string }>();
+  const employee = findById(useAppSelector(selectVisibleEmployees), params.employee);
   const [range, setRange] = useAddressRange('week');
   const [withNotes, setWithNotes] = useState(false);
   const exporter = useExport({ withNotes });
   const { running, sendFile, sendText } = exporter;
 
-  const roster =
-    isExportable(range) && (employee ? buildRoster(data, range, [employee]) : everyonesRoster(data, range));
+  function getRoster(): Roster {
+    if (employee) return buildRoster(data, range, [employee]);
+    const teamRoster = everyonesRoster(data, range);
+    return params.employees ? narrowedTo(teamRoster, params.employees.split(',')) : teamRoster;
+  }
+
+  const roster = isExportable(range) && getRoster();
   const hasPlans = roster && !isEmptyRoster(roster);
 
-  const actions = employee && hasPlans && (
+  const printButton = hasPlans && (
+    <Button
+      kind="secondary"
+      compact
+      glyph={Printer}
+      label={t('exporting.send.print')}
+      busy={running?.format === 'pdf'}
+      onPress={() => sendFile('pdf', roster)}
+    />
+  );
+  const sendButtons = hasPlans && (
     <>
       {sendText && (
         <Button
@@ -57,7 +82,7 @@ export function SendScreen(): ReactNode {
   );
 
   return (
-    <PushedScreen title={t('exporting.send.title')} footer={actions}>
+    <PushedScreen title={t('exporting.send.title')} footer={employee ? sendButtons : printButton}>
       <RangeChoice choices={QUICK_RANGES} value={range} onChange={setRange} />
       {roster && !hasPlans && <NothingPlanned range={range} />}
       {hasPlans && (
@@ -73,6 +98,7 @@ export function SendScreen(): ReactNode {
             <RecipientList key={range.from + range.to} roster={roster} exporter={exporter} />
           )}
           <Footnote>{t('exporting.send.explanation')}</Footnote>
+          <OwnNameRow roster={roster} />
         </>
       )}
     </PushedScreen>

@@ -1,12 +1,20 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useWording } from '@/components/use-wording';
 import { Banner } from '@/design-system/banner';
 import { Card, Divider } from '@/design-system/card';
+import { Icon } from '@/design-system/icon';
+import { Column } from '@/design-system/layout';
+import { Tappable } from '@/design-system/tappable';
 import { Text } from '@/design-system/text';
+import { size, space } from '@/design-system/tokens';
 import { dotted } from '@/models/locale/formatters';
 import {
   PAY_CATEGORIES,
   unratedMinutes,
+  type EmployeePay,
   type PayCategory,
   type PayEstimate,
 } from '@/models/pay/estimate-pay';
@@ -48,30 +56,48 @@ export function PayCard({ estimate: { employees, total } }: Props): ReactNode {
   );
 }
 
+function EmployeeCostRow({ pay }: { pay: EmployeePay }): ReactNode {
+  const { t, format } = useWording();
+  const { minutes, ratedMinutes } = pay.lines.base;
+  const isPartlyRated = ratedMinutes > 0 && ratedMinutes < minutes;
+  const openContract = (): void =>
+    router.push({ pathname: '/contract', params: { employee: pay.employee.id } });
+  return (
+    <Tappable style={styles.costRow} onPress={openContract}>
+      <Column grow>
+        <FigureLine
+          label={pay.employee.name}
+          detail={dotted(
+            format.hours(minutes),
+            isPartlyRated && t('pay.partlyUnrated', { hours: format.hours(unratedMinutes(pay)) }),
+          )}
+          value={ratedMinutes > 0 ? format.money(pay.cents / 100) : t('pay.noRate')}
+          color={ratedMinutes > 0 ? undefined : 'warning'}
+          accessible={false}
+        />
+      </Column>
+      <Icon glyph={ChevronRight} size={18} />
+    </Tappable>
+  );
+}
+
 export function TeamCostCard({ estimate: { employees, total } }: Props): ReactNode {
   const { t, format } = useWording();
   return (
     <Card title={t('pay.perEmployee')} testID="team-cost">
-      {employees
-        .filter(({ lines }) => lines.base.minutes > 0)
-        .map((pay) => {
-          const { minutes, ratedMinutes } = pay.lines.base;
-          const isPartly = ratedMinutes > 0 && ratedMinutes < minutes;
-          return (
-            <FigureLine
-              key={pay.employee.id}
-              label={pay.employee.name}
-              detail={dotted(
-                format.hours(minutes),
-                isPartly && t('pay.partlyUnrated', { hours: format.hours(unratedMinutes(pay)) }),
-              )}
-              value={ratedMinutes > 0 ? format.money(pay.cents / 100) : t('pay.noRate')}
-              color={ratedMinutes > 0 ? undefined : 'warning'}
-            />
-          );
-        })}
+      <View>
+        {employees
+          .filter(({ lines }) => lines.base.minutes > 0)
+          .map((pay) => (
+            <EmployeeCostRow key={pay.employee.id} pay={pay} />
+          ))}
+      </View>
       <Divider />
       <FigureLine isTotal label={t('pay.total')} value={format.money(total.cents / 100)} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  costRow: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -15,6 +15,7 @@ import { SharingCard } from './sharing-card';
 import type { StatsUnit } from './stats-period';
 import { TemplateHoursCard } from './template-hours-card';
 import { TimeAccountCard } from './time-account-card';
+import { TimeOffCard } from './time-off-card';
 import { WorkloadCard } from './workload-card';
 
 export type StatsSubject = { data: PlannerData; unit: StatsUnit; figures: PeriodFigures };
@@ -35,6 +36,7 @@ function Balance({ data, figures }: Omit<StatsSubject, 'unit'>): ReactNode {
 export function StatsDetails({ data, unit, figures }: StatsSubject): ReactNode {
   const { t } = useTranslation();
   const balance = <Balance data={data} figures={figures} />;
+  const timeOff = <TimeOffCard data={data} figures={figures} />;
 
   if (figures.total.shifts === 0) {
     const plan = (): void =>
@@ -47,6 +49,7 @@ export function StatsDetails({ data, unit, figures }: StatsSubject): ReactNode {
           actions={[{ label: t('screens.toCalendar'), onPress: plan }]}
         />
         {balance}
+        {timeOff}
       </>
     );
   }
@@ -60,6 +63,7 @@ export function StatsDetails({ data, unit, figures }: StatsSubject): ReactNode {
       {balance}
       {pay && <PayCard estimate={pay} />}
       {pay && figures.employees.length > 1 && <TeamCostCard estimate={pay} />}
+      {timeOff}
       <TemplateHoursCard hours={hoursByTemplate(figures)} templates={data.templates} />
     </>
   );

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,13 +10,14 @@ import { PeriodPager } from '@/components/period/period-pager';
 import { offerPro, useIsAllowed } from '@/components/pro/pro-gate';
 import { TabScreen } from '@/components/screen';
 import { useAddressState } from '@/components/use-address-state';
+import { IconButton } from '@/design-system/button';
 import { EmptyState } from '@/design-system/empty-state';
 import { Segmented } from '@/design-system/segmented';
 import type { IsoDate } from '@/models/dates/iso-date';
-import { stepPeriod } from '@/models/dates/period';
+import { periodAround, stepPeriod } from '@/models/dates/period';
 import { findById } from '@/models/lists';
 import { useAppSelector, useToday } from '@/store/hooks';
-import { selectVisibleEmployees } from '@/store/selectors';
+import { selectSettings, selectVisibleEmployees } from '@/store/selectors';
 import { PeriodStats } from './period-stats';
 import { addressOf, periodAt, STATS_UNITS, type StatsUnit } from './stats-period';
 
@@ -24,12 +27,23 @@ export default function StatsScreen(): ReactNode {
   const { unit, date } = periodAt(address, useToday());
   const chosen = findById(useAppSelector(selectVisibleEmployees), address.employee);
   const isLocked = !useIsAllowed('yearlyStats') && unit === 'year';
+  const { weekStart } = useAppSelector(selectSettings);
   const show = (other: IsoDate): void => changeAddress(addressOf({ unit, date: other }));
+  const openExport = (): void =>
+    router.push({
+      pathname: '/export',
+      params: { ...periodAround(date, unit, weekStart), employee: chosen?.id },
+    });
 
   return (
     <TabScreen
       title={t('screens.stats')}
-      actions={<EmployeeFilter value={chosen?.id} onChange={(employee) => changeAddress({ employee })} />}
+      actions={
+        <>
+          <EmployeeFilter value={chosen?.id} onChange={(employee) => changeAddress({ employee })} />
+          <IconButton glyph={Share} label={t('stats.exportPeriod')} onPress={openExport} />
+        </>
+      }
     >
       <SwipeArea onSwipe={(steps) => show(stepPeriod(date, unit, steps))} style={styles.body}>
         <Segmented

@@ -26,18 +26,17 @@ type Props = {
   draft: RequestDraft;
   employee: Employee;
   fault: RequestFault | undefined;
-  hasStatus: boolean;
   onChange: (fields: Partial<RequestDraft>) => void;
 };
 
-export function RequestFields({ draft, employee, fault, hasStatus, onChange }: Props): ReactNode {
+export function RequestFields({ draft, employee, fault, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const data = useData();
   const range: DateRange = { from: draft.from, to: draft.to };
 
   return (
     <>
-      {hasStatus && (
+      {data.settings.teamMode && (
         <Segmented
           label={t('timeOff.status')}
           options={TIME_OFF_STATUSES.map((value) => ({ value, label: t(`common.timeOffStatus.${value}`) }))}

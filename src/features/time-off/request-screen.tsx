@@ -60,7 +60,6 @@ function RequestEditor({ original }: { original: TimeOff | undefined }): ReactNo
         draft={draft}
         employee={employee}
         fault={request.ok ? undefined : request.error}
-        hasStatus={teamMode && !!original}
         onChange={change}
       />
       {request.ok && <RequestPreview request={request.value} employee={employee} />}

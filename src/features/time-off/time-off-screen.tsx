@@ -18,7 +18,7 @@ import { EmptyState } from '@/design-system/empty-state';
 import { Column } from '@/design-system/layout';
 import { space } from '@/design-system/tokens';
 import { findById } from '@/models/lists';
-import { requestsForYear } from '@/models/time-off/request-lists';
+import { listRequestsForYear } from '@/models/time-off/request-lists';
 import { TIME_OFF_STATUSES } from '@/models/time-off/time-off';
 import { useAppSelector, useData, useToday } from '@/store/hooks';
 import { selectSelf } from '@/store/selectors';
@@ -39,7 +39,7 @@ export default function TimeOffScreen(): ReactNode {
   const year = addressedYear(address.year, today);
   const employee = settings.teamMode ? findById(employees, address.employee) : self;
   const theirs = employee ? timeOff.filter(({ employeeId }) => employeeId === employee.id) : timeOff;
-  const requests = requestsForYear(theirs, year, today).filter(
+  const requests = listRequestsForYear(theirs, year, today).filter(
     ({ status }) => filter === 'all' || status === filter,
   );
 

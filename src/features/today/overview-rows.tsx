@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { GLYPHS } from '@/components/glyphs';
 import { LinkRow } from '@/components/link-row';
 import { useWording } from '@/components/use-wording';
-import { hoursToMinutes } from '@/models/dates/clock-time';
-import { weekRange } from '@/models/dates/date-range';
+import { monthOf, weekRange } from '@/models/dates/date-range';
 import { yearOf } from '@/models/dates/iso-date';
 import type { Employee } from '@/models/employees/employee-schema';
 import { periodFigures } from '@/models/figures/period-figures';
+import { targetMinutes } from '@/models/figures/target';
 import { dotted } from '@/models/locale/formatters';
 import { notesThatAre } from '@/models/notes/board';
 import { rangeOfTimeOff } from '@/models/time-off/absence';
@@ -19,19 +19,21 @@ import { useData, useToday } from '@/store/hooks';
 export function WeekHoursRow({ employee }: { employee: Employee }): ReactNode {
   const { t, format } = useWording();
   const data = useData();
-  const week = weekRange(useToday(), data.settings.weekStart);
+  const today = useToday();
+  const week = weekRange(today, data.settings.weekStart);
   const { minutes, overtimeMinutes } = periodFigures(data, week, [employee]).total;
-  const contracted = hoursToMinutes(employee.weeklyHours);
+  // `targetMinutes` is negative when leave displaces more than the weekly hours.
+  const target = Math.max(0, targetMinutes(data, employee, week));
   return (
     <LinkRow
-      href="/stats"
+      href={{ pathname: '/stats', params: { month: monthOf(today), employee: employee.id } }}
       glyph={Timer}
       title={t('today.weekHours', { hours: format.hours(minutes) })}
       caption={dotted(
-        t('today.ofHours', { hours: format.hours(contracted) }),
+        t('today.target', { hours: format.hours(target) }),
         overtimeMinutes > 0
           ? t('today.overtime', { hours: format.hours(overtimeMinutes) })
-          : minutes <= contracted && t('today.noOvertime'),
+          : minutes <= target && t('today.noOvertime'),
       )}
     />
   );

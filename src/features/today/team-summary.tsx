@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +12,6 @@ import { dailySummary } from '@/models/today/daily-summary';
 import { useData, useFormat, useToday } from '@/store/hooks';
 import { AbsenteeRow, CrewRow } from './people-rows';
 
-function AllClear({ message }: { message: string }): ReactNode {
-  return (
-    <Card>
-      <FactLine glyph={CircleCheck} text={message} color="tertiary" />
-    </Card>
-  );
-}
-
 export function TeamSummary({ now }: { now: Date }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -28,7 +21,11 @@ export function TeamSummary({ now }: { now: Date }): ReactNode {
   return (
     <>
       <Section title={t('today.pending')} count={pending.length} countTestID="pending-count">
-        {pending.length === 0 && <AllClear message={t('today.nothingPending')} />}
+        {pending.length === 0 && (
+          <Card>
+            <FactLine glyph={CircleCheck} text={t('today.nothingPending')} color="tertiary" />
+          </Card>
+        )}
         <FirstFew items={pending} limit={5}>
           {(shown) =>
             shown.map((request) => (
@@ -60,15 +57,17 @@ export function TeamSummary({ now }: { now: Date }): ReactNode {
         </RowGroup>
       </Section>
       <Section title={t('common.absent')} count={absentees.length} countTestID="absent-count">
-        {absentees.length === 0 ? (
-          <AllClear message={t('today.nobodyAbsent')} />
-        ) : (
-          <RowGroup>
-            {absentees.map((absentee) => (
-              <AbsenteeRow key={absentee.employee.id} absentee={absentee} />
-            ))}
-          </RowGroup>
-        )}
+        <RowGroup>
+          {absentees.map((absentee) => (
+            <AbsenteeRow key={absentee.employee.id} absentee={absentee} />
+          ))}
+          <LinkRow
+            href="/time-off/edit"
+            glyph={Plus}
+            title={t('timeOff.add')}
+            caption={absentees.length === 0 ? t('today.nobodyAbsent') : undefined}
+          />
+        </RowGroup>
       </Section>
     </>
   );

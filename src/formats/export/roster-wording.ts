@@ -1,5 +1,7 @@
+import type { Translate } from '@/content/catalogue';
 import { monthOf, monthRange, yearRange, type DateRange } from '@/models/dates/date-range';
 import { yearOf } from '@/models/dates/iso-date';
+import type { Employee } from '@/models/employees/employee-schema';
 import { sumBy } from '@/models/lists';
 import { dotted } from '@/models/locale/formatters';
 import type { Wording } from '@/models/locale/wording';
@@ -13,9 +15,16 @@ const NAME_LENGTH = 40;
 const UNSAFE_IN_NAME =
   /(?:[^\dA-Za-z\u{A1}-\u{10FFFF}]|[\s\u200E\u200F\u202A-\u202E\u2066-\u2069\uD800-\uDFFF])+/gu;
 
-/** Nobody is named without team mode, where the one employee is just "Me". */
-export const ownerName = (roster: Roster): string | undefined =>
-  roster.data.settings.teamMode ? soleEmployee(roster)?.name : undefined;
+export const hasDefaultName = (t: Translate, { isSelf, name }: Employee): boolean =>
+  isSelf && name === t('common.me');
+
+/** The name of the only employee in `roster`. Undefined for a team, and for the default name in single mode. */
+export function getOwnerName(t: Translate, roster: Roster): string | undefined {
+  const employee = soleEmployee(roster);
+  if (!employee) return undefined;
+  if (!roster.data.settings.teamMode && hasDefaultName(t, employee)) return undefined;
+  return employee.name;
+}
 
 /** 14 shifts · 105 h */
 export function rosterTotals({ t, format }: Wording, { shifts }: Roster): string {
@@ -34,7 +43,7 @@ function rangeInName({ from, to }: DateRange): string {
 
 /** Shifts-Dana-2026-09, without an extension. */
 export function rosterFileName({ t }: Wording, roster: Roster): string {
-  const whose = soleEmployee(roster) ? (ownerName(roster) ?? '') : t('screens.team');
+  const whose = soleEmployee(roster) ? (getOwnerName(t, roster) ?? '') : t('screens.team');
   const words = cutToLength(whose.normalize().replace(UNSAFE_IN_NAME, ' '), NAME_LENGTH).split(' ');
   return [t('exporting.shifts'), ...words, rangeInName(roster.range)].filter(Boolean).join('-');
 }

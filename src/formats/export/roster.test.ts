@@ -62,6 +62,11 @@ describe('a file’s name', () => {
     );
   });
 
+  it('includes the user’s name in single mode once it is set', () => {
+    const roster = septemberRoster({ employees: [{ ...ME, name: 'Ana' }], settings: { teamMode: false } });
+    expect(rosterFileName(wording, roster)).toBe('Shifts-Ana-2026-09');
+  });
+
   it.each([
     ['Inès 李 🌙', 'Shifts-Inès-李-🌙-2026-09'],
     ['../a\\b:c', 'Shifts-a-b-c-2026-09'],

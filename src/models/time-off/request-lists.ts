@@ -1,5 +1,5 @@
 import { yearRange } from '../dates/date-range';
-import type { IsoDate } from '../dates/iso-date';
+import { yearOf, type IsoDate } from '../dates/iso-date';
 import { compareCodes } from '../lists';
 import { isApproved, touches } from './absence';
 import type { TimeOff } from './time-off-schema';
@@ -10,11 +10,16 @@ const earliestFirst = (first: TimeOff, second: TimeOff): number =>
 export const pendingRequests = (requests: readonly TimeOff[]): TimeOff[] =>
   requests.filter(({ status }) => status === 'pending').sort(earliestFirst);
 
-/** What waits for an answer, whatever its year. Then the year's coming time off, and its past with the latest first. */
-export function requestsForYear(requests: readonly TimeOff[], year: number, today: IsoDate): TimeOff[] {
+/**
+ * Returns pending requests of any year, then upcoming ones, then past ones in descending order. When `year` is the
+ * current year, later years are included, so that a request saved for next January appears in the list.
+ */
+export function listRequestsForYear(requests: readonly TimeOff[], year: number, today: IsoDate): TimeOff[] {
   const range = yearRange(year);
+  const isCurrentYear = year === yearOf(today);
   const answered = requests
-    .filter((request) => request.status !== 'pending' && touches(request, range))
+    .filter(({ status }) => status !== 'pending')
+    .filter((request) => touches(request, range) || (isCurrentYear && request.startDate > range.to))
     .sort(earliestFirst);
   return [
     ...pendingRequests(requests),

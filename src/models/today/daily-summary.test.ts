@@ -72,3 +72,11 @@ it('expects someone back on their first shift after all their leave', () => {
   expect(backOn(someData({ shifts, timeOff: [leave, aTimeOff('2026-09-03')] }), leave)).toBe('2026-09-07');
   expect(backOn(someData({ timeOff: [leave] }), leave)).toBeUndefined();
 });
+
+it('does not list an archived employee as absent', () => {
+  const data = someData({
+    employees: [ME, anEmployee({ id: 'Dana', archived: true })],
+    timeOff: [aTimeOff(TODAY, TODAY, DANA)],
+  });
+  expect(dailySummary(data, instantOf(TODAY, '12:00')).absentees).toEqual([]);
+});

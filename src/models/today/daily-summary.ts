@@ -3,6 +3,7 @@ import { instantOf } from '../dates/clock-time';
 import { dayRange } from '../dates/date-range';
 import { addDays, toIsoDate, type IsoDate } from '../dates/iso-date';
 import { counts, plannedShiftsOn, tailsOn, type PlannedShift } from '../day-plan';
+import { activeEmployees } from '../employees/employee';
 import type { Employee } from '../employees/employee-schema';
 import { groupBy } from '../lists';
 import type { PlannerData } from '../planner-data';
@@ -39,13 +40,13 @@ function crewsAt(data: PlannerData, today: IsoDate, now: Date): Crew[] {
   });
 }
 
-function absenteesAt(data: PlannerData, today: IsoDate, now: Date): Absentee[] {
+function getAbsentees(data: PlannerData, today: IsoDate, now: Date): Absentee[] {
   const sinceYesterday = timeOffOn(data.timeOff, addDays(today, -1)).filter((request) => {
     const times = timesOfTimeOff(request);
     return times && !takesWholeDay(request) && isRunning(times, now);
   });
   const current = [...new Set([...sinceYesterday, ...timeOffOn(data.timeOff, today)])].filter(isApproved);
-  return data.employees.flatMap((employee): Absentee[] => {
+  return activeEmployees(data.employees, true).flatMap((employee): Absentee[] => {
     const [first, ...others] = current.filter(({ employeeId }) => employeeId === employee.id);
     return first ? [{ employee, requests: [first, ...others] }] : [];
   });
@@ -57,7 +58,7 @@ export function dailySummary(data: PlannerData, now: Date): DailySummary {
   return {
     crews,
     workingCount: new Set(crews.flatMap(({ people }) => people)).size,
-    absentees: absenteesAt(data, today, now),
+    absentees: getAbsentees(data, today, now),
     pending: pendingRequests(data.timeOff),
     shortfalls: shortfallsIn(data, dayRange(today)),
   };

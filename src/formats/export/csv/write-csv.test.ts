@@ -37,7 +37,7 @@ describe('the CSV', () => {
   });
 
   it.each(AWKWARD_TEXTS)('keeps %j as text', async (text) => {
-    const [row] = Papa.parse(await csvOf(rosterSaying(text)), { header: true }).data;
+    const [row] = Papa.parse(await csvOf(rosterSaying(text)), { header: true, delimiter: ',' }).data;
     for (const cell of [row.Employee, row.Shift, row.Note]) {
       expect(cell).not.toMatch(/^[=+\-@]/);
       expect(cell.replace(/^'/, '')).toBe(text);

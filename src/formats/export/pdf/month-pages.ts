@@ -16,7 +16,7 @@ import type { ReportProgress } from '../../progress';
 import { dayEntries } from '../day-entries';
 import { inSteps } from '../in-steps';
 import { buildRoster, isEmptyRoster, isOwnRoster, minutesOf } from '../roster';
-import { ownerName, rosterTotals } from '../roster-wording';
+import { getOwnerName, rosterTotals } from '../roster-wording';
 import { badge, badgeSize } from './badges';
 import { markup, type Markup } from './html';
 import { bodySize, dayClass, holidayNames, page, type PrintContext } from './page';
@@ -70,7 +70,7 @@ function monthPage(context: PrintContext, month: IsoMonth): Markup[] {
   const isPart = shown.from !== whole.from || shown.to !== whole.to;
   return [
     page(context, {
-      subject: dotted(ownerName(roster) ?? t('exporting.shifts'), isPart && format.range(shown)),
+      subject: dotted(getOwnerName(t, roster) ?? t('exporting.shifts'), isPart && format.range(shown)),
       title: capitalised(format.date(whole.from, 'monthYear')),
       totals: rosterTotals(wording, roster),
       body,

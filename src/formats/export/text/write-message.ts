@@ -4,7 +4,7 @@ import { capitalised, dotted } from '@/models/locale/formatters';
 import { shiftTimes, type Wording } from '@/models/locale/wording';
 import { dayEntries, type DayEntry } from '../day-entries';
 import type { Roster } from '../roster';
-import { ownerName, rosterTotals } from '../roster-wording';
+import { getOwnerName, rosterTotals } from '../roster-wording';
 
 type Options = { wording: Wording; withNotes: boolean };
 type MessageDay = { date: IsoDate; day: string; plans: string; isWorked: boolean };
@@ -32,7 +32,7 @@ export function messageDays(roster: Roster, { wording, withNotes }: Options): Me
 /** One person's roster as a chat message. */
 export function writeMessage(roster: Roster, options: Options): string {
   const { t, format } = options.wording;
-  const title = dotted(ownerName(roster) ?? t('exporting.shifts'), format.range(roster.range));
+  const title = dotted(getOwnerName(t, roster) ?? t('exporting.shifts'), format.range(roster.range));
   const days = messageDays(roster, options).map(({ day, plans }) => `${day}: ${plans}`);
   return [oneLine(title), '', ...days, '', rosterTotals(options.wording, roster)].join('\n');
 }

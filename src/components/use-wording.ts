@@ -1,9 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 import type { Wording } from '@/models/locale/wording';
-import { useFormat } from '@/store/hooks';
+
+export const WordingContext = createContext<Wording | undefined>(undefined);
 
 export function useWording(): Wording {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return { t, format };
+  const wording = use(WordingContext);
+  if (!wording) throw new Error('useWording must be called inside WordingProvider');
+  return wording;
 }

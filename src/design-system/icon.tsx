@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { themedStyles, useColors } from './theme';
-import { size as sizes, type ColorRole } from './tokens';
+import { ICON_FONT, size as sizes, type ColorRole } from './tokens';
 
-export type Glyph = LucideIcon;
+/** An SVG component, or a character of the icon font. */
+export type Glyph = LucideIcon | string;
 
 type Props = {
   glyph: Glyph;
@@ -14,9 +15,22 @@ type Props = {
   ink?: string;
 };
 
-export function Icon({ glyph: Drawing, size = sizes.icon, color = 'text', ink }: Props): ReactNode {
+export function Icon({ glyph, size = sizes.icon, color = 'text', ink }: Props): ReactNode {
   const colors = useColors();
-  return <Drawing size={size} color={ink ?? colors[color]} strokeWidth={1.9} />;
+  const iconColor = ink ?? colors[color];
+  if (typeof glyph !== 'string') {
+    const SvgIcon = glyph;
+    return <SvgIcon size={size} color={iconColor} strokeWidth={1.9} />;
+  }
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[fontStyles.icon, { color: iconColor, fontSize: size, lineHeight: size }]}
+    >
+      {glyph}
+    </Text>
+  );
 }
 
 export function IconTile({
@@ -31,6 +45,8 @@ export function IconTile({
     </View>
   );
 }
+
+const fontStyles = StyleSheet.create({ icon: { fontFamily: ICON_FONT, includeFontPadding: false } });
 
 const useStyles = themedStyles((colors) => ({
   tile: {

@@ -74,6 +74,8 @@ export const FONTS = {
   extraBold: 'WantedSans-ExtraBold',
 } as const;
 
+export const ICON_FONT = 'Lucide';
+
 /** `maxScale` is how far the user's text size may enlarge it. */
 export const TYPE = {
   display: { font: FONTS.extraBold, size: 34, line: 41, spacing: -1, maxScale: 1.2 },

@@ -12,6 +12,7 @@ import { AppFrame } from './app-frame';
 import { ErrorBoundary } from './error-boundary';
 import { followDevice } from './follow-device';
 import { launch, type Launched } from './launch';
+import { WordingProvider } from './wording-provider';
 
 export function Shell({
   ports,
@@ -37,11 +38,13 @@ export function Shell({
         <ReopenContext value={reopen}>
           <I18nextProvider i18n={translator}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <AppFrame>
-                <ErrorBoundary>
-                  <StorageGate>{children}</StorageGate>
-                </ErrorBoundary>
-              </AppFrame>
+              <WordingProvider>
+                <AppFrame>
+                  <ErrorBoundary>
+                    <StorageGate>{children}</StorageGate>
+                  </ErrorBoundary>
+                </AppFrame>
+              </WordingProvider>
             </SafeAreaProvider>
           </I18nextProvider>
         </ReopenContext>

@@ -36,7 +36,7 @@ export function drive(page, origin) {
 
     /** Starts the app again, on the same screen or on another. */
     async restart(path) {
-      await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })));
       await (path ? page.goto(origin + path) : page.reload());
     },
 

@@ -1,4 +1,4 @@
 import CalendarScreen from '@/features/calendar/calendar-screen';
-import { asTab } from '@/features/navigation/as-tab';
+import { createTab } from '@/features/navigation/create-tab';
 
-export default asTab(CalendarScreen);
+export default createTab(CalendarScreen);

@@ -1,4 +1,4 @@
 import MoreScreen from '@/features/more/more-screen';
-import { asTab } from '@/features/navigation/as-tab';
+import { createTab } from '@/features/navigation/create-tab';
 
-export default asTab(MoreScreen);
+export default createTab(MoreScreen);

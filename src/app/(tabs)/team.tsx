@@ -1,4 +1,4 @@
 import { deferred } from '@/design-system/deferred';
-import { asTab } from '@/features/navigation/as-tab';
+import { createTab } from '@/features/navigation/create-tab';
 
-export default asTab(deferred(() => import('@/features/team/team-screen')));
+export default createTab(deferred(() => import('@/features/team/team-screen')));

@@ -41,5 +41,5 @@ const useStyles = themedStyles<Record<string, TextStyle>>((colors) => ({
   ...Object.fromEntries(Object.keys(TYPE).map((variant) => [variant, typeStyle(variant as TypeVariant)])),
   ...Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
   centered: { textAlign: 'center' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 }));

@@ -2,5 +2,6 @@
 import './screens/routes';
 import './screens/overlays';
 import './screens/pickers';
+import './screens/billing';
 import './screens/reminders';
 import './screens/system-calendar';

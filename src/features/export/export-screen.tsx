@@ -22,12 +22,12 @@ import { useAddressRange } from './use-address-range';
 import { useExport } from './use-export';
 
 const QUICK_RANGES: QuickRange[] = [
-  'thisWeek',
-  'nextWeek',
-  'thisYear',
   'lastMonth',
   'thisMonth',
   'nextMonth',
+  'thisWeek',
+  'nextWeek',
+  'thisYear',
 ];
 
 export function ExportScreen(): ReactNode {

@@ -5,7 +5,7 @@ import { RangeFields } from '@/components/fields/date-time-fields';
 import { Banner } from '@/design-system/banner';
 import { ChipChoice } from '@/design-system/chip';
 import { Column } from '@/design-system/layout';
-import { useLargeText } from '@/design-system/room';
+import { useLargeText, useNarrowScreen } from '@/design-system/room';
 import type { DateRange } from '@/models/dates/date-range';
 import { useAppSelector, useToday } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors';
@@ -21,8 +21,10 @@ export function RangeChoice({ choices, value, onChange }: Props): ReactNode {
     const { from, to } = quickRange(choice, today, weekStart);
     return from === value.from && to === value.to;
   });
-  // At large text sizes, wrapped chips take a row each and fill the screen.
-  const Chips = useLargeText() ? ChipFilter : ChipChoice;
+  const isLargeText = useLargeText();
+  const isNarrow = useNarrowScreen();
+  // Wrapped chips would take four to six rows there, so they scroll horizontally instead.
+  const Chips = isLargeText || isNarrow ? ChipFilter : ChipChoice;
   return (
     <Column>
       <Chips

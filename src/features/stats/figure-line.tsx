@@ -11,22 +11,12 @@ type Props = {
   isTotal?: boolean;
   color?: ColorRole;
   testID?: string;
-  /** Pass false inside a button, which must be the only focus target. */
-  accessible?: boolean;
 };
 
 /** A line of a statement: what it is on the left, and its figure on the right. */
-export function FigureLine({
-  label,
-  detail,
-  value,
-  isTotal,
-  color,
-  testID,
-  accessible = true,
-}: Props): ReactNode {
+export function FigureLine({ label, detail, value, isTotal, color, testID }: Props): ReactNode {
   return (
-    <Inline accessible={accessible} wrap style={styles.line}>
+    <Inline accessible wrap style={styles.line}>
       <Text variant="label" color={isTotal ? 'text' : 'secondary'} style={styles.label}>
         {label}
         {!!detail && <Text variant="caption" color="tertiary">{`  ${detail}`}</Text>}
@@ -40,6 +30,6 @@ export function FigureLine({
 
 const styles = StyleSheet.create({
   line: { rowGap: 0 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   value: { marginLeft: 'auto' },
 });

@@ -1,15 +1,11 @@
-import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { LinkRow } from '@/components/link-row';
 import { useWording } from '@/components/use-wording';
 import { Banner } from '@/design-system/banner';
 import { Card, Divider } from '@/design-system/card';
-import { Icon } from '@/design-system/icon';
-import { Column } from '@/design-system/layout';
-import { Tappable } from '@/design-system/tappable';
+import { useLargeText } from '@/design-system/room';
 import { Text } from '@/design-system/text';
-import { size, space } from '@/design-system/tokens';
 import { dotted } from '@/models/locale/formatters';
 import {
   PAY_CATEGORIES,
@@ -58,33 +54,35 @@ export function PayCard({ estimate: { employees, total } }: Props): ReactNode {
 
 function EmployeeCostRow({ pay }: { pay: EmployeePay }): ReactNode {
   const { t, format } = useWording();
+  const isLargeText = useLargeText();
   const { minutes, ratedMinutes } = pay.lines.base;
   const isPartlyRated = ratedMinutes > 0 && ratedMinutes < minutes;
-  const openContract = (): void =>
-    router.push({ pathname: '/contract', params: { employee: pay.employee.id } });
+  const cost = ratedMinutes > 0 ? format.money(pay.cents / 100) : t('pay.noRate');
   return (
-    <Tappable style={styles.costRow} onPress={openContract}>
-      <Column grow>
-        <FigureLine
-          label={pay.employee.name}
-          detail={dotted(
-            format.hours(minutes),
-            isPartlyRated && t('pay.partlyUnrated', { hours: format.hours(unratedMinutes(pay)) }),
-          )}
-          value={ratedMinutes > 0 ? format.money(pay.cents / 100) : t('pay.noRate')}
-          color={ratedMinutes > 0 ? undefined : 'warning'}
-          accessible={false}
-        />
-      </Column>
-      <Icon glyph={ChevronRight} size={18} />
-    </Tappable>
+    <LinkRow
+      compact
+      href={{ pathname: '/contract', params: { employee: pay.employee.id } }}
+      title={pay.employee.name}
+      caption={dotted(
+        format.hours(minutes),
+        isPartlyRated && t('pay.partlyUnrated', { hours: format.hours(unratedMinutes(pay)) }),
+        isLargeText && cost,
+      )}
+      trailing={
+        isLargeText ? undefined : (
+          <Text variant="label" color={ratedMinutes > 0 ? 'accent' : 'warning'}>
+            {cost}
+          </Text>
+        )
+      }
+    />
   );
 }
 
 export function TeamCostCard({ estimate: { employees, total } }: Props): ReactNode {
   const { t, format } = useWording();
   return (
-    <Card title={t('pay.perEmployee')} testID="team-cost">
+    <Card title={t('pay.perEmployee')}>
       <View>
         {employees
           .filter(({ lines }) => lines.base.minutes > 0)
@@ -97,7 +95,3 @@ export function TeamCostCard({ estimate: { employees, total } }: Props): ReactNo
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  costRow: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});

@@ -33,7 +33,7 @@ export function TeamBalances({ year, onChoose }: Props): ReactNode {
               const { remaining } = vacationBalance(data, employee, year);
               return (
                 <Tappable key={employee.id} style={styles.tile} onPress={() => onChoose(employee.id)}>
-                  <Text variant="caption" color="secondary" numberOfLines={1} centered>
+                  <Text variant="caption" color="secondary" numberOfLines={2} centered>
                     {employee.name}
                   </Text>
                   <Text
@@ -56,5 +56,11 @@ export function TeamBalances({ year, onChoose }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  tile: { padding: space.sm, borderRadius: radius.md, backgroundColor: colors.muted },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.muted,
+  },
 }));

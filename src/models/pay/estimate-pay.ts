@@ -12,7 +12,7 @@ import { premiumMinutes } from './premium-minutes';
 export const PAY_CATEGORIES = ['base', ...PREMIUMS] as const;
 export type PayCategory = (typeof PAY_CATEGORIES)[number];
 
-export type PayLine = {
+type PayLine = {
   /** With or without a rate. A spread break can leave a fraction. */
   minutes: number;
   /** The part of `minutes` for which a rate was in force. */

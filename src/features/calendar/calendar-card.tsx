@@ -7,7 +7,7 @@ import { useWording } from '@/components/use-wording';
 import { Card } from '@/design-system/card';
 import { useLargeText } from '@/design-system/room';
 import { useStableHandler } from '@/design-system/use-stable-handler';
-import { weekNumber } from '@/models/dates/date-range';
+import { monthOf, weekNumber } from '@/models/dates/date-range';
 import type { IsoDate } from '@/models/dates/iso-date';
 import { periodAround, stepPeriod } from '@/models/dates/period';
 import { dotted } from '@/models/locale/formatters';
@@ -69,7 +69,7 @@ export function CalendarCard({
         {!largeText && (
           <MonthView
             scope={scope}
-            date={date}
+            month={monthOf(date)}
             isShowing={view === 'month'}
             actions={actions}
             onStroke={onStroke}

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DayGrid, type StrokeHandler } from '@/components/grid/day-grid';
 import { WeekdayNames } from '@/components/grid/day-number';
-import { NeighbourPages } from '@/components/grid/neighbour-pages';
+import { PrerenderedPages } from '@/components/grid/prerendered-pages';
 import { useWording } from '@/components/use-wording';
 import { themedStyles } from '@/design-system/theme';
 import { space } from '@/design-system/tokens';
@@ -21,7 +21,7 @@ import { dayCellModel } from './day-cell-model';
 import { MonthCell, MOST_LINES } from './month-cell';
 
 type PageProps = { scope: CalendarScope; actions: DayActions };
-type Props = PageProps & { date: IsoDate; isShowing: boolean; onStroke: StrokeHandler | undefined };
+type Props = PageProps & { month: IsoMonth; isShowing: boolean; onStroke: StrokeHandler | undefined };
 
 const NUMBER_HEIGHT = 26;
 const LINE_HEIGHT = 14;
@@ -53,25 +53,29 @@ function MonthPage({ scope, actions, month }: PageProps & { month: IsoMonth }): 
   ));
 }
 
-export function MonthView({ scope, actions, date, isShowing, onStroke }: Props): ReactNode {
+export function MonthView({ scope, actions, month, isShowing, onStroke }: Props): ReactNode {
   const styles = useStyles();
-
+  const firstDay = monthRange(month).from;
+  // While another view is showing, an edit updates the hidden month at low priority.
+  const deferredScope = useDeferredValue(scope);
+  const pageScope = isShowing ? scope : deferredScope;
   const { weekStart } = scope.data.settings;
 
   return (
     <View style={[styles.month, !isShowing && styles.hidden]}>
       <WeekdayNames weekStart={weekStart} />
       <DayGrid
-        dates={rowsOf(monthOf(date), weekStart).flat()}
+        dates={rowsOf(month, weekStart).flat()}
         onHold={actions.onHold}
         onStroke={onStroke}
         style={styles.grid}
       >
-        <NeighbourPages
-          before={monthOf(addMonths(date, -1))}
-          current={monthOf(date)}
-          after={monthOf(addMonths(date, 1))}
-          draw={(month) => <MonthPage scope={scope} actions={actions} month={month} />}
+        <PrerenderedPages
+          previousKey={monthOf(addMonths(firstDay, -1))}
+          currentKey={month}
+          nextKey={monthOf(addMonths(firstDay, 1))}
+          renderPage={(pageMonth) => <MonthPage scope={pageScope} actions={actions} month={pageMonth} />}
+          pageStyle={styles.grid}
         />
       </DayGrid>
     </View>

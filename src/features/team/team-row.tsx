@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DayGrid, type StrokeHandler } from '@/components/grid/day-grid';
-import { NeighbourPages } from '@/components/grid/neighbour-pages';
+import { PrerenderedPages } from '@/components/grid/prerendered-pages';
 import { useWording } from '@/components/use-wording';
 import { Tappable } from '@/design-system/tappable';
 import { Text } from '@/design-system/text';
@@ -29,11 +29,14 @@ function WeekCells({ data, employee, firstDay, ...actions }: WeekProps): ReactNo
 }
 
 export function TeamRow({
+  data,
+  employee,
+  firstDay,
+  onPress,
+  onHold,
   onStroke,
-  ...row
 }: WeekProps & { onStroke: StrokeHandler | undefined }): ReactNode {
   const { t, format } = useWording();
-  const { data, employee, firstDay, onHold } = row;
   const week = weekRange(firstDay, data.settings.weekStart);
   const { minutes } = workTotals(data, week, employee.id);
   const contract = hoursToMinutes(employee.weeklyHours);
@@ -65,11 +68,20 @@ export function TeamRow({
         onStroke={onStroke}
         style={styles.cells}
       >
-        <NeighbourPages
-          before={addDays(firstDay, -7)}
-          current={firstDay}
-          after={addDays(firstDay, 7)}
-          draw={(day) => <WeekCells {...row} firstDay={day} />}
+        <PrerenderedPages
+          previousKey={addDays(firstDay, -7)}
+          currentKey={firstDay}
+          nextKey={addDays(firstDay, 7)}
+          renderPage={(pageFirstDay) => (
+            <WeekCells
+              data={data}
+              employee={employee}
+              firstDay={pageFirstDay}
+              onPress={onPress}
+              onHold={onHold}
+            />
+          )}
+          pageStyle={styles.cells}
         />
       </DayGrid>
     </GridLine>

@@ -3,8 +3,9 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { Translate } from '@/content/catalogue';
+import * as english from '@/content/en';
 import type { Language } from '@/content/languages';
-import { translationsFor } from '@/content/translator';
+import { translationsFor, translator } from '@/content/translator';
 import { EMPTY_DATA, type PlannerData } from '@/models/planner-data';
 import { DATA_SETS } from '../../dev/demo/data-sets';
 import { generateData } from '../../dev/demo/generate-data';
@@ -19,6 +20,9 @@ export type Scene = {
   adjust?: (data: PlannerData) => PlannerData;
   act?: (page: Page, t: Translate) => Promise<unknown>;
 };
+
+// Playwright does not transpile the dynamic import in `translationsFor`, so English is registered statically.
+translator.addResourceBundle('en', 'translation', { ...english });
 
 const TODAY = '2027-01-07';
 const NOW = new Date(`${TODAY}T18:48:00+01:00`);

@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { devicePorts } from '@/infrastructure/device-ports';
-import { phonePorts } from '@/infrastructure/phone/phone-ports';
+import { createPhonePorts } from '@/infrastructure/phone/phone-ports';
 import { startApp } from '@/shell/start-app';
 
-startApp({ ...devicePorts(), ...phonePorts() });
+startApp({ ...devicePorts(), ...createPhonePorts() });

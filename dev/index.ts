@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 import type { PhonePorts } from '@/application/ports/ports';
 import { devicePorts } from '@/infrastructure/device-ports';
-import { phonePorts } from '@/infrastructure/phone/phone-ports';
+import { createPhonePorts } from '@/infrastructure/phone/phone-ports';
 import { startApp } from '@/shell/start-app';
 import { standInBilling } from './billing';
 import { browserCalendar } from './browser-calendar';
@@ -19,7 +19,7 @@ function remindersAndCalendar(): PhonePorts {
     };
   }
   // A phone has one set of reminders and events, and demo data must not touch it.
-  return demo ? {} : phonePorts();
+  return demo ? {} : createPhonePorts();
 }
 
 startApp(

@@ -6,8 +6,13 @@ import './adapters/files';
 import './adapters/locale';
 import './adapters/reminders';
 import './adapters/calendar';
+import './adapters/time-zone';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  reloadAppAsync: jest.fn(),
+}));
 jest.mock('expo-constants', () => ({ expoConfig: jest.requireActual('../../app.config').default }));
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import type { Permission } from '@/application/ports/permission';
 import type { SystemCalendar } from '@/application/ports/system-calendar';
 
 type StoredEvent = {
@@ -10,14 +11,20 @@ type StoredEvent = {
   end: string;
 };
 
-/** Two calendars whose events lie in localStorage under `key`, where the developer tools show them. */
+const getPermission = async (): Promise<Permission> =>
+  localStorage.getItem('stand-in-calendar-denied') === null ? 'granted' : 'denied';
+
+/**
+ * Two calendars whose events are stored in localStorage under `key`. Setting the item `stand-in-calendar-denied`
+ * simulates a denied permission.
+ */
 export function browserCalendar(key: string): SystemCalendar {
   const events = (): StoredEvent[] => JSON.parse(localStorage.getItem(key) ?? '[]') as StoredEvent[];
   const save = (changed: object[]): void => localStorage.setItem(key, JSON.stringify(changed));
 
   return {
-    permission: async () => 'granted',
-    requestPermission: async () => 'granted',
+    permission: getPermission,
+    requestPermission: getPermission,
     openSettings: async () => alert('A phone opens its settings here.'),
     calendars: async () => [
       { id: 'personal', title: 'Personal', account: 'Local', maySync: false },

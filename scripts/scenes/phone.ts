@@ -63,6 +63,15 @@ export default [
     act: (page, t) => tap(page, t('systemCalendar.add')),
   },
   {
+    name: 'system-calendar-denied',
+    path: '/export',
+    data: 'solo',
+    async act(page, t) {
+      await page.evaluate(() => localStorage.setItem('stand-in-calendar-denied', 'true'));
+      await tap(page, t('systemCalendar.add'));
+    },
+  },
+  {
     name: 'system-calendar-added',
     path: '/export',
     data: 'solo',

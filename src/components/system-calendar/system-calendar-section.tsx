@@ -37,6 +37,14 @@ function Controls({ system, days, exportInstead }: ControlsProps): ReactNode {
 
   return (
     <>
+      {/* The rows are last on the screen, so a banner below them would render outside the viewport. */}
+      {problem && (
+        <Banner
+          meaning={problem === 'failed' ? 'danger' : 'warning'}
+          message={t(`systemCalendar.problem.${problem}`)}
+          actions={problem === 'denied' ? [exportInstead, openSettings] : [exportInstead]}
+        />
+      )}
       <RowGroup>
         <Row
           glyph={CalendarPlus}
@@ -63,13 +71,6 @@ function Controls({ system, days, exportInstead }: ControlsProps): ReactNode {
         )}
       </RowGroup>
       {isBusy && <ProgressBar label={t('systemCalendar.updating')} share={share} />}
-      {problem && (
-        <Banner
-          meaning={problem === 'failed' ? 'danger' : 'warning'}
-          message={t(`systemCalendar.problem.${problem}`)}
-          actions={problem === 'denied' ? [exportInstead, openSettings] : [exportInstead]}
-        />
-      )}
       {choices && (
         <CalendarChoiceSheet
           calendars={choices}

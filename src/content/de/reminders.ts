@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 
 export default {
-  channel: 'Schichterinnerungen',
+  channel: 'An Schichten erinnern',
   switchCaption: 'Eine Mitteilung vor jeder deiner Schichten',
   remindMe: 'Erinnern',
   turnsAllOn: 'Schaltet Erinnerungen für alle deine Schichten ein',

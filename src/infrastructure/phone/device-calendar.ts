@@ -25,9 +25,10 @@ const toDetails = ({ title, notes, start, end }: CalendarEvent): Partial<Calenda
   availability: Calendar.Availability.BUSY,
 });
 
-async function calendars(): Promise<WritableCalendar[]> {
+/** Android accepts events for a calendar whose `isSynced` is false, but displays none. iOS omits the field. */
+async function listWritableCalendars(): Promise<WritableCalendar[]> {
   return (await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT))
-    .filter(({ allowsModifications }) => allowsModifications)
+    .filter(({ allowsModifications, isSynced }) => allowsModifications && isSynced !== false)
     .map(({ id, title, source }) => ({
       id,
       title,
@@ -37,7 +38,7 @@ async function calendars(): Promise<WritableCalendar[]> {
 }
 
 async function privateCalendar(): Promise<WritableCalendar> {
-  const existing = (await calendars()).find(isPrivateCalendar);
+  const existing = (await listWritableCalendars()).find(isPrivateCalendar);
   if (existing) return existing;
   const name = PRIVATE_CALENDAR_NAME;
   const id = await Calendar.createCalendarAsync({
@@ -58,7 +59,7 @@ export const deviceCalendar: SystemCalendar = {
   permission: () => Calendar.getCalendarPermissionsAsync().then(toPermission),
   requestPermission: () => Calendar.requestCalendarPermissionsAsync().then(toPermission),
   openSettings: () => Linking.openSettings(),
-  calendars,
+  calendars: listWritableCalendars,
   // iOS hides local calendars while iCloud is on.
   ...(Platform.OS === 'android' && { privateCalendar }),
 

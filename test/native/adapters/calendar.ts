@@ -53,6 +53,13 @@ describe('calendar adapter', () => {
     expect(await deviceCalendar.calendars()).toEqual([]);
   });
 
+  test('calendars whose events Android does not store on the device are omitted', async () => {
+    calendarModule.getCalendarsAsync.mockResolvedValue([
+      { id: '1', title: 'Club', allowsModifications: true, isSynced: false, source: CLOUD_SOURCE },
+    ]);
+    expect(await deviceCalendar.calendars()).toEqual([]);
+  });
+
   test('maySync is false only for local calendars', async () => {
     calendarModule.getCalendarsAsync.mockResolvedValue([
       { id: '1', title: 'Home', allowsModifications: true, source: CLOUD_SOURCE },

@@ -110,10 +110,10 @@ describe('notification taps', () => {
 if (Platform.OS === 'android') {
   describe('reminders on Android', () => {
     test('the channel is created with high importance', async () => {
-      await deviceReminders().nameChannel('Schichterinnerungen');
+      await deviceReminders().nameChannel('Shift reminders');
       expect(channelModule.setNotificationChannelAsync).toHaveBeenCalledWith(
         'shift-reminders',
-        expect.objectContaining({ name: 'Schichterinnerungen', importance: AndroidImportance.HIGH }),
+        expect.objectContaining({ name: 'Shift reminders', importance: AndroidImportance.HIGH }),
       );
     });
 

@@ -66,11 +66,11 @@ export const deviceFiles: Files = {
     return asset && incomingFile(new File(asset.uri), asset.name);
   },
 
-  open(address) {
-    const file = new File(address);
-    return /^file:.*\/Documents\/Inbox\/[^/]+$/.test(address)
-      ? inboxCopy(file.name)
-      : incomingFile(file, file.name);
+  open(uri) {
+    const file = new File(uri);
+    if (/^file:.*\/Documents\/Inbox\/[^/]+$/.test(uri)) return inboxCopy(file.name);
+    // `file.name` is the URI's last segment. In most content: URIs that is a row id and not the file's name.
+    return incomingFile(file, file.extension ? file.name : '');
   },
 
   // Not straight after sharing, because the other app may read the file later.

@@ -1,6 +1,6 @@
 export type OutgoingFile = { name: string; mimeType: string; bytes: Uint8Array };
 
-/** The size is known before reading, so that a file past a limit is refused at once. */
+/** `size` is known before reading, so that an oversized file is refused at once. `name` is empty when unknown. */
 export type IncomingFile = { name: string; size: number; read: () => Promise<Uint8Array> };
 
 /** Sizes are in points. */

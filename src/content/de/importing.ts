@@ -115,4 +115,5 @@ export default {
   imported_one: '{{count, number}} Schicht importiert',
   imported_other: '{{count, number}} Schichten importiert',
   updated: 'Kalender aktualisiert',
+  receivedFile: 'Empfangene Datei',
 } satisfies Catalogue['importing'];

@@ -112,4 +112,5 @@ export default {
   imported_one: '{{count, number}} shift imported',
   imported_other: '{{count, number}} shifts imported',
   updated: 'Calendar updated',
+  receivedFile: 'Received file',
 } as const;

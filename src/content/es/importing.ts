@@ -114,4 +114,5 @@ export default {
   imported_one: '{{count, number}} turno importado',
   imported_other: '{{count, number}} turnos importados',
   updated: 'Calendario actualizado',
+  receivedFile: 'Archivo recibido',
 } satisfies Catalogue['importing'];

@@ -114,4 +114,5 @@ export default {
   imported_one: '{{count, number}} poste importé',
   imported_other: '{{count, number}} postes importés',
   updated: 'Calendrier mis à jour',
+  receivedFile: 'Fichier reçu',
 } satisfies Catalogue['importing'];

@@ -114,4 +114,5 @@ export default {
   imported_one: '{{count, number}} turno importato',
   imported_other: '{{count, number}} turni importati',
   updated: 'Calendario aggiornato',
+  receivedFile: 'File ricevuto',
 } satisfies Catalogue['importing'];

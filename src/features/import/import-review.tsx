@@ -45,7 +45,7 @@ function RosterReview({ fileName, roster, questions, onAnswer, onPickFile }: Ros
       <RowGroup>
         <Row
           glyph={FileText}
-          title={fileName}
+          title={fileName || t('importing.receivedFile')}
           caption={dotted(roster.people.length === 1 && roster.people[0], range && format.range(range))}
           trailing={
             <IconButton

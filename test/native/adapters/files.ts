@@ -105,6 +105,13 @@ describe('a file opened from another app', () => {
     expect(original.exists).toBe(true);
   });
 
+  test.each([
+    ['content://mail.provider/attachments/202609', ''],
+    ['content://files.provider/Download/Dana%20May.shiftfile', 'Dana May.shiftfile'],
+  ])('%s has the name "%s"', (uri, expected) => {
+    expect(deviceFiles.open(uri).name).toBe(expected);
+  });
+
   test('the copy that iOS puts in Documents/Inbox is deleted after reading', async () => {
     const documentDirectory = new Directory(Paths.document, 'Documents');
     const inboxCopy = createFile('copy', documentDirectory, 'Inbox', 'Dana.shiftfile');

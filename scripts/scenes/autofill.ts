@@ -33,11 +33,12 @@ function setAvailability(data: PlannerData): PlannerData {
   return { ...data, employees: data.employees.map((employee) => ({ ...employee, availability })) };
 }
 
-const waitForProposal = (page: Page): Promise<void> => page.getByTestId('preview').waitFor();
+const waitForProposal = (page: Page, t: Translate): Promise<void> =>
+  page.getByText(t('autofill.inputs')).waitFor();
 
-async function fillTwoWeeks(page: Page): Promise<void> {
+async function fillTwoWeeks(page: Page, t: Translate): Promise<void> {
   await tap(page, /^2/, 'radio');
-  await waitForProposal(page);
+  await waitForProposal(page, t);
 }
 
 async function addWish(page: Page, t: Translate): Promise<void> {
@@ -52,7 +53,7 @@ async function addMorningShift(page: Page): Promise<void> {
 
 export default [
   { name: 'autofill-no-cover', path, data: 'team', adjust: setCover() },
-  { name: 'autofill-this-week', path: '/autofill', data: 'team' },
+  { name: 'autofill-this-week', path: '/autofill', data: 'team', act: waitForProposal },
   { name: 'autofill-filled', path, data: 'team', adjust: setCover(2, 2, 1), act: waitForProposal },
   { name: 'autofill-short', path, data: 'team', adjust: setCover(3, 2, 2), act: fillTwoWeeks },
   {

@@ -1,4 +1,4 @@
-const SLICE_MS = 20;
+const SLICE_MS = 14;
 
 /** Runs `steps` in time slices, yielding to the event loop between them. Resolves to `undefined` once aborted. */
 export async function runInSlices<Result>(

@@ -66,7 +66,7 @@ test('stops a long search with its best result', async ({ app }) => {
   ];
   const templates = [MORNING, AFTERNOON, NIGHT].map((template) => ({ ...template, cover: Array(7).fill(8) }));
   await app.open('/autofill?date=2026-09-07', { data: createTeamData({ employees, templates }) });
-  await app.radio('4 weeks').click();
+  await app.radio('4').click();
   await app.button('Stop and show the best so far').click();
   await expect(app.id('preview-added')).toHaveText('672');
 });

@@ -5,8 +5,6 @@ export default {
   needsCover: 'Gib an, wie viele Personen jede Schicht braucht. Den Rest plant die App.',
   setCover: 'Bedarf festlegen',
   length: 'Zu füllende Wochen',
-  weeks_one: '{{count}} Woche',
-  weeks_other: '{{count}} Wochen',
   fillPast: 'Auch vergangene Tage füllen',
   searching: 'Der beste Plan wird gesucht …',
   stop: 'Stoppen und bisher Bestes zeigen',

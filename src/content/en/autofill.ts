@@ -3,8 +3,6 @@ export default {
   needsCover: 'Say how many people each shift needs, and auto-fill plans the rest.',
   setCover: 'Set cover',
   length: 'Weeks to fill',
-  weeks_one: '{{count}} week',
-  weeks_other: '{{count}} weeks',
   fillPast: 'Fill past days too',
   searching: 'Looking for the best roster…',
   stop: 'Stop and show the best so far',

@@ -5,8 +5,6 @@ export default {
   needsCover: 'Indica cuántas personas necesita cada turno y la app planifica el resto.',
   setCover: 'Definir la dotación',
   length: 'Semanas que rellenar',
-  weeks_one: '{{count}} semana',
-  weeks_other: '{{count}} semanas',
   fillPast: 'Rellenar también días pasados',
   searching: 'Buscando el mejor cuadrante…',
   stop: 'Parar y ver el mejor hasta ahora',

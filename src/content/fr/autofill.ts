@@ -5,8 +5,6 @@ export default {
   needsCover: 'Indiquez combien de personnes il faut par poste, et l’appli planifie le reste.',
   setCover: 'Définir l’effectif',
   length: 'Semaines à remplir',
-  weeks_one: '{{count}} semaine',
-  weeks_other: '{{count}} semaines',
   fillPast: 'Remplir aussi les jours passés',
   searching: 'Recherche du meilleur planning…',
   stop: 'Arrêter et voir le meilleur trouvé',

@@ -5,8 +5,6 @@ export default {
   needsCover: 'Indica quante persone servono per ogni turno: al resto pensa l’app.',
   setCover: 'Imposta l’organico',
   length: 'Settimane da riempire',
-  weeks_one: '{{count}} settimana',
-  weeks_other: '{{count}} settimane',
   fillPast: 'Riempi anche i giorni passati',
   searching: 'Ricerca del piano migliore…',
   stop: 'Ferma e mostra il migliore finora',

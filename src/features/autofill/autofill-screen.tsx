@@ -10,15 +10,15 @@ import { goBack, PushedScreen } from '@/components/screen';
 import { useCommit } from '@/components/use-commit';
 import { useWording } from '@/components/use-wording';
 import { Button, IconButton } from '@/design-system/button';
-import { Card, RowGroup, Section } from '@/design-system/card';
+import { RowGroup, Section } from '@/design-system/card';
 import { EmptyState } from '@/design-system/empty-state';
 import { Column, Inline } from '@/design-system/layout';
 import { SwitchRow } from '@/design-system/row';
-import { ChipChoice } from '@/design-system/chip';
-import { Text } from '@/design-system/text';
+import { SegmentedField } from '@/design-system/segmented';
 import { WEEK_COUNT_OPTIONS, excludePastDays, getFillRange } from '@/models/autofill/fill-range';
 import { hasCover } from '@/models/cover/cover';
 import { isIsoDate, yearOf, type IsoDate } from '@/models/dates/iso-date';
+import { dotted } from '@/models/locale/formatters';
 import { changesApplied } from '@/store/data-events';
 import { useAppSelector, useToday } from '@/store/hooks';
 import { selectSettings, selectTemplates } from '@/store/selectors';
@@ -90,21 +90,17 @@ function ProposalScreen({ date }: { date: IsoDate }): ReactNode {
 
   return (
     <PushedScreen title={t('autofill.title')} footer={footer}>
-      <Card>
-        <Text variant="heading">{format.range(range, yearOf(today))}</Text>
-        <ChipChoice
-          label={t('autofill.length')}
-          options={WEEK_COUNT_OPTIONS.map((value) => ({
-            value,
-            label: t('autofill.weeks', { count: value }),
-          }))}
-          value={weekCount}
-          onChange={setWeekCount}
-        />
-        {remainingDays.from !== wholeWeeks.from && (
-          <SwitchRow compact title={t('autofill.fillPast')} value={fillsPast} onChange={setFillsPast} />
-        )}
-      </Card>
+      <SegmentedField
+        label={dotted(t('autofill.length'), format.range(range, yearOf(today)))}
+        options={WEEK_COUNT_OPTIONS.map((value) => ({ value, label: format.number(value) }))}
+        value={weekCount}
+        onChange={setWeekCount}
+      />
+      {remainingDays.from !== wholeWeeks.from && (
+        <RowGroup>
+          <SwitchRow title={t('autofill.fillPast')} value={fillsPast} onChange={setFillsPast} />
+        </RowGroup>
+      )}
       {proposal ? <ProposalView proposal={proposal} range={range} /> : <SearchProgress search={search} />}
       {proposal && <InputLinks date={date} />}
     </PushedScreen>

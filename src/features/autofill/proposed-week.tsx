@@ -48,7 +48,7 @@ function EmployeeRow({ data, week, employee }: Props & { employee: Employee }): 
           {employee.name}
         </Text>
         <Text variant="cell" color={minutes > target ? 'warning' : 'tertiary'}>
-          {hoursText}
+          {format.number(minutes / 60)}/{format.hours(target)}
         </Text>
       </View>
       <View style={styles.cells}>

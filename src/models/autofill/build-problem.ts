@@ -1,10 +1,10 @@
 import { canWorkOn, getAvailability } from '../availability/availability';
-import { MINUTES_PER_DAY } from '../dates/clock-time';
+import { coverNeeded } from '../cover/cover';
 import { datesIn, dayRange, includesDate, type DateRange } from '../dates/date-range';
-import { addDays, dayNumber, daysBetween, weekdayOf, type IsoDate } from '../dates/iso-date';
+import { addDays, daysBetween, weekdayOf, type IsoDate } from '../dates/iso-date';
 import { shiftFromTemplate } from '../shifts/shift';
 import type { Shift } from '../shifts/shift-schema';
-import { intervalOf, type DatedTimes } from '../shifts/shift-time';
+import { endsNextDay, intervalOf, type DatedTimes, type Times } from '../shifts/shift-time';
 import type { ShiftTemplate } from '../templates/template-schema';
 import { leaveInSlot } from '../time-off/absence';
 import { reachOf } from '../working-time/measures';
@@ -24,11 +24,14 @@ import {
   type EmployeeModel,
   type Problem,
   type Resource,
+  type ShiftType,
 } from './solver/problem';
 import type { Steps } from './solver/search-context';
 
 /** A shift can end on the day after its date, and the longest rest period starts there. */
 const MAX_REST_DAYS = 1 + Math.ceil(WORK_LIMIT_BOUNDS.minRestHours.max / 24);
+
+const isOvernight = (times: Times): boolean => endsNextDay(times) && times.end !== '00:00';
 
 /** Overlap is forbidden even when `minRestHours` is off. */
 function isValidSuccession(earlier: DatedTimes, later: DatedTimes, limits: WorkLimits): boolean {
@@ -56,9 +59,11 @@ function buildSuccessionGaps({ templates, horizon }: FillInput, limits: WorkLimi
 function buildDemands({ horizon, dates, templates, shortfalls }: FillInput): Demand[][] {
   const demands = dates.map(() => [NO_DEMAND, ...templates.map(() => NO_DEMAND)]);
   for (const { date, template, missing } of shortfalls) {
+    const underCostIncrement = Math.round(OBJECTIVE_WEIGHTS.underCoverFraction / coverNeeded(template, date));
     demands[daysBetween(horizon.from, date)]![templates.indexOf(template) + 1] = {
       requiredCount: missing,
-      underCost: OBJECTIVE_WEIGHTS.underCover,
+      underCost: OBJECTIVE_WEIGHTS.underCover + underCostIncrement,
+      underCostIncrement,
       overCost: OBJECTIVE_WEIGHTS.overCover,
     };
   }
@@ -67,8 +72,8 @@ function buildDemands({ horizon, dates, templates, shortfalls }: FillInput): Dem
 
 function overlapsAbsence({ employee, data }: EmployeeInput, shift: Shift): boolean {
   if (findOverlappingTimeOff(data, shift).length > 0) return true;
+  if (!isOvernight(shift)) return false;
   const nextDay = { employeeId: employee.id, date: addDays(shift.date, 1) };
-  if (intervalOf(shift).to <= dayNumber(nextDay.date) * MINUTES_PER_DAY) return false;
   return (
     leaveInSlot(data.timeOff, nextDay) !== undefined || !canWorkOn(getAvailability(employee), nextDay.date)
   );
@@ -122,11 +127,20 @@ function buildEmployeeModel(
   const fixedDates = new Set(employeeInput.workDays.map(({ date }) => date));
   const getStatuses = (range: DateRange): DayStatus[] =>
     datesIn(range).map((date) => (fixedDates.has(date) ? 'fixed' : 'off'));
+  const getFixedShiftType = (dayOffset: number): ShiftType => {
+    const workDay = employeeInput.workDays.find(({ date }) => date === addDays(horizon.from, dayOffset));
+    return templates.findIndex(({ id }) => id === workDay?.closing.templateId) + 1;
+  };
   const paddedHorizon = widened(horizon, reachOf(workLimits) + 1);
   return {
     assignmentCosts: dates.map((date, day) => buildDayCosts(date, employeeInput, templates, demands[day]!)),
     runCost: OBJECTIVE_WEIGHTS.run,
     shiftChangeCost: OBJECTIVE_WEIGHTS.shiftChange,
+    singleDayOffCosts: [
+      0,
+      ...templates.map((template) => (isOvernight(template) ? OBJECTIVE_WEIGHTS.singleDayOffAfterNight : 0)),
+    ],
+    previousShiftTypes: [getFixedShiftType(-2), getFixedShiftType(-1)],
     hasFixedWork: dates.map((date) => fixedDates.has(date)),
     daysBefore: getStatuses({ from: paddedHorizon.from, to: addDays(horizon.from, -1) }),
     daysAfter: getStatuses({ from: addDays(horizon.to, 1), to: paddedHorizon.to }),

@@ -1,94 +1,102 @@
-import { includesDate, type DateRange } from '../dates/date-range';
-import { addDays, isWeekend, type IsoDate } from '../dates/iso-date';
-import type { Employee } from '../employees/employee-schema';
+import type { Shortfall } from '../cover/cover';
+import { includesDate } from '../dates/date-range';
+import { addDays, isWeekend } from '../dates/iso-date';
 import { targetMinutes } from '../figures/target';
-import { sumBy } from '../lists';
+import { groupBy, sumBy } from '../lists';
 import { payTermsOf } from '../pay/pay-terms';
 import { isNightWork } from '../pay/premium-minutes';
 import type { Times } from '../shifts/shift-time';
+import { weekendNumber, type WorkDay } from '../working-time/work-days';
 import { FAIRNESS_HISTORY_DAYS, type EmployeeInput, type FillInput } from './fill-input';
 import { OBJECTIVE_WEIGHTS } from './objective-weights';
-import { createUnboundedResource } from './resources';
+import { createUnboundedResource, createWeekendCounter, getWorkedWeekends } from './resources';
 import type { Resource } from './solver/problem';
 import type { Steps } from './solver/search-context';
 
-/** A category of shifts to distribute evenly. A shift belongs to it if its date and its times match. */
-type Category = {
-  matchesDate: (date: IsoDate) => boolean;
-  matchesTimes: (times: Times, employee: Employee) => boolean;
-};
-
-const NIGHTS: Category = {
-  matchesDate: () => true,
-  matchesTimes: (times, employee) => isNightWork(times, payTermsOf(employee)),
-};
-const WEEKEND_DAYS: Category = { matchesDate: isWeekend, matchesTimes: () => true };
-
-/** An imbalance in the history moves an employee's target by at most this many days for each week filled. */
+/** An imbalance in the history moves an employee's target by at most this much for each week filled. */
 const MAX_CORRECTION_PER_WEEK = 1;
 
-type CategoryLoad = {
-  contractMinutes: number;
-  /** In the horizon: the employee's existing days of the category, and the team's open shifts of it. */
-  fixedCount: number;
+/** A count to distribute evenly, as it applies to one employee. */
+type Metric = {
+  /** Counts the assigned shifts. */
+  resource: Resource;
+  countExisting: (workDays: WorkDay[]) => number;
+  /** The minimum that covering all shortfalls adds to the team's count. */
   openCount: number;
-  /** In the history: the employee's days of the category, and all their working days. */
-  historyCount: number;
-  historyDayCount: number;
+  unitCost: number;
 };
 
-function measureLoad(
-  category: Category,
-  { horizon, shortfalls }: FillInput,
-  { employee, data, workDays }: EmployeeInput,
-): CategoryLoad {
-  const history = { from: addDays(horizon.from, -FAIRNESS_HISTORY_DAYS), to: addDays(horizon.from, -1) };
-  const matchesShift = (date: IsoDate, times: Times): boolean =>
-    category.matchesDate(date) && category.matchesTimes(times, employee);
-  const countDays = (range: DateRange): number =>
-    workDays.filter(
-      ({ date, shifts }) => includesDate(range, date) && shifts.some((shift) => matchesShift(date, shift)),
-    ).length;
+type MetricFactory = (input: FillInput, employeeInput: EmployeeInput) => Metric;
+
+const sumMissing = (shortfalls: Shortfall[]): number => sumBy(shortfalls, ({ missing }) => missing);
+
+const createNightMetric: MetricFactory = (input, { employee }) => {
+  const isNight = (times: Times): boolean => isNightWork(times, payTermsOf(employee));
+  const nightTemplates = input.templates.filter(isNight);
   return {
-    contractMinutes: Math.max(1, targetMinutes(data, employee, horizon)),
-    fixedCount: countDays(horizon),
-    openCount: sumBy(shortfalls, ({ date, template, missing }) =>
-      matchesShift(date, template) ? missing : 0,
+    resource: createUnboundedResource(
+      input,
+      () => true,
+      (template) => Number(nightTemplates.includes(template)),
     ),
-    historyCount: countDays(history),
-    historyDayCount: workDays.filter(({ date }) => includesDate(history, date)).length,
+    countExisting: (workDays) => workDays.filter(({ shifts }) => shifts.some(isNight)).length,
+    openCount: sumMissing(input.shortfalls.filter(({ template }) => nightTemplates.includes(template))),
+    unitCost: 0,
   };
-}
+};
 
-function* createCategoryResources(category: Category, input: FillInput): Steps<Resource[]> {
+const createWeekendMetric: MetricFactory = (input, employeeInput) => {
+  const fixedWeekends = getWorkedWeekends(employeeInput.workDays);
+  const weekends = groupBy(input.dates.filter(isWeekend), weekendNumber).values();
+  const countMissing = (day: string): number =>
+    sumMissing(input.shortfalls.filter(({ date }) => date === day));
+  return {
+    resource: createWeekendCounter(input, (weekend) => !fixedWeekends.has(weekend)),
+    countExisting: (workDays) => getWorkedWeekends(workDays).size,
+    openCount: sumBy(weekends, (dates) => Math.max(...dates.map(countMissing))),
+    unitCost: OBJECTIVE_WEIGHTS.workedWeekend,
+  };
+};
+
+function* createMetricResources(createMetric: MetricFactory, input: FillInput): Steps<Resource[]> {
+  const { horizon, weeks, employees } = input;
+  const history = { from: addDays(horizon.from, -FAIRNESS_HISTORY_DAYS), to: addDays(horizon.from, -1) };
   const loads = [];
-  for (const employeeInput of input.employees) {
+  for (const employeeInput of employees) {
     yield;
-    const resource = createUnboundedResource(input, category.matchesDate, (template) =>
-      Number(category.matchesTimes(template, employeeInput.employee)),
-    );
-    loads.push({ resource, ...measureLoad(category, input, employeeInput) });
+    const { employee, data, workDays } = employeeInput;
+    const metric = createMetric(input, employeeInput);
+    const historyDays = workDays.filter(({ date }) => includesDate(history, date));
+    loads.push({
+      metric,
+      contractMinutes: Math.max(1, targetMinutes(data, employee, horizon)),
+      fixedCount: metric.countExisting(workDays.filter(({ date }) => includesDate(horizon, date))),
+      historyCount: metric.countExisting(historyDays),
+      historyDayCount: historyDays.length,
+    });
   }
-  const totalCount = sumBy(
+  const teamCount = sumBy(
     loads,
-    ({ fixedCount, openCount }) => fixedCount + openCount / input.employees.length,
+    ({ fixedCount, metric }) => fixedCount + metric.openCount / employees.length,
   );
-  const countPerMinute = totalCount / sumBy(loads, (load) => load.contractMinutes);
-  const historyDayCount = sumBy(loads, (load) => load.historyDayCount);
-  const historyRate = sumBy(loads, (load) => load.historyCount) / Math.max(1, historyDayCount);
-  const maxCorrection = MAX_CORRECTION_PER_WEEK * input.weeks.length;
+  const countPerMinute = teamCount / sumBy(loads, (load) => load.contractMinutes);
+  const teamHistoryDayCount = sumBy(loads, (load) => load.historyDayCount);
+  const historyRate = sumBy(loads, (load) => load.historyCount) / Math.max(1, teamHistoryDayCount);
+  const maxCorrection = MAX_CORRECTION_PER_WEEK * weeks.length;
+  const weight = OBJECTIVE_WEIGHTS.fairnessDeviation;
 
-  return loads.map((load) => {
-    const historyExcess = load.historyCount - historyRate * load.historyDayCount;
+  return loads.map(({ metric, contractMinutes, fixedCount, historyCount, historyDayCount }) => {
+    const historyExcess = historyCount - historyRate * historyDayCount;
     const correction = Math.max(-maxCorrection, Math.min(maxCorrection, historyExcess));
-    const total = countPerMinute * load.contractMinutes - load.fixedCount - correction;
-    return { ...load.resource, target: { total, weight: OBJECTIVE_WEIGHTS.fairnessDeviation } };
+    const fairCount = countPerMinute * contractMinutes - fixedCount - correction;
+    // Completing the square folds the linear `unitCost` into the quadratic target.
+    return { ...metric.resource, target: { total: fairCount - metric.unitCost / (2 * weight), weight } };
   });
 }
 
-/** For each employee, resources whose targets distribute weekend days and nights in proportion to the contracts. */
+/** For each employee, resources whose targets distribute weekends and nights in proportion to the contracts. */
 export function* createFairnessResources(input: FillInput): Steps<Resource[][]> {
-  const weekendResources = yield* createCategoryResources(WEEKEND_DAYS, input);
-  const nightResources = yield* createCategoryResources(NIGHTS, input);
+  const weekendResources = yield* createMetricResources(createWeekendMetric, input);
+  const nightResources = yield* createMetricResources(createNightMetric, input);
   return weekendResources.map((resource, index) => [resource, nightResources[index]!]);
 }

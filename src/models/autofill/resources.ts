@@ -7,7 +7,7 @@ import { sumBy } from '../lists';
 import { workedMinutes } from '../shifts/shift-time';
 import type { ShiftTemplate } from '../templates/template-schema';
 import { WEEKEND_WINDOW, withinWeekends, withinWeeklyHours } from '../working-time/rules';
-import { weekendNumber } from '../working-time/work-days';
+import { weekendNumber, type WorkDay } from '../working-time/work-days';
 import type { EmployeeInput, FillInput } from './fill-input';
 import { OBJECTIVE_WEIGHTS } from './objective-weights';
 import type { Resource } from './solver/problem';
@@ -74,25 +74,41 @@ export function createTemplateResources(input: FillInput, { employee, data }: Em
   });
 }
 
+/** The `weekendNumber` of each weekend with work in `workDays`. */
+export const getWorkedWeekends = (workDays: WorkDay[]): Set<number> =>
+  new Set(workDays.flatMap(({ date }) => (isWeekend(date) ? weekendNumber(date) : [])));
+
+/** Counts each worked weekend once, if `isWeekendCounted` accepts its `weekendNumber`. */
+export function createWeekendCounter(
+  input: FillInput,
+  isWeekendCounted: (weekend: number) => boolean,
+): Resource {
+  const resource = createUnboundedResource(
+    input,
+    (date) => isWeekend(date) && isWeekendCounted(weekendNumber(date)),
+    () => 1,
+  );
+  const countModes = resource.countModes.map((mode, day) =>
+    mode === 'always' && weekdayOf(input.dates[day]!) === SUNDAY ? 'afterDayOff' : mode,
+  );
+  return { ...resource, countModes };
+}
+
 /** One for each sliding window of `WEEKEND_WINDOW` weekends that intersects the horizon. */
 export function createWeekendResources(input: FillInput, { data, workDays }: EmployeeInput): Resource[] {
-  const { horizon, dates } = input;
-  const fixedWeekends = new Set(workDays.flatMap(({ date }) => (isWeekend(date) ? weekendNumber(date) : [])));
+  const { horizon } = input;
+  const fixedWeekends = getWorkedWeekends(workDays);
   const resources: Resource[] = [];
   for (let last = weekendNumber(horizon.from); last < weekendNumber(horizon.to) + WEEKEND_WINDOW; last++) {
     const isInWindow = (weekend: number): boolean => weekend > last - WEEKEND_WINDOW && weekend <= last;
     const fixedCount = [...fixedWeekends].filter(isInWindow).length;
     const max = findMaxAllowed((count) => withinWeekends(fixedCount + count, data.settings.workLimits));
     if (fixedCount + max >= WEEKEND_WINDOW) continue;
-    const resource = createUnboundedResource(
+    const counter = createWeekendCounter(
       input,
-      (date) => isWeekend(date) && isInWindow(weekendNumber(date)) && !fixedWeekends.has(weekendNumber(date)),
-      () => 1,
+      (weekend) => isInWindow(weekend) && !fixedWeekends.has(weekend),
     );
-    const countModes = resource.countModes.map((mode, day) =>
-      mode === 'always' && weekdayOf(dates[day]!) === SUNDAY ? 'afterDayOff' : mode,
-    );
-    resources.push({ ...resource, countModes, max });
+    resources.push({ ...counter, max });
   }
   return resources;
 }

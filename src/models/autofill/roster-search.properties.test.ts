@@ -165,8 +165,10 @@ describe('for any data, auto-fill', () => {
     );
   });
 
-  it('does not exceed the cover', () => {
+  it('does not exceed the cover unless a minimum run length is set', () => {
     assertForAllAddedShifts(({ templateId, date }, { after }) => {
+      const { minDaysInRow, minDaysOffInRow } = after.settings.workLimits;
+      fc.pre((minDaysInRow ?? 1) === 1 && (minDaysOffInRow ?? 1) === 1);
       const template = findById(after.templates, templateId);
       expect(coverPlanned(after, template, date)).toBeLessThanOrEqual(coverNeeded(template, date));
     });

@@ -11,7 +11,7 @@ import { solveProblem } from './solver/solve-problem';
 export type FillRequest = {
   range: DateRange;
   seed: number;
-  /** Defaults to a budget in proportion to the problem's size. */
+  /** Defaults to a budget that grows with the problem's size. */
   operationBudget?: number;
 };
 
@@ -19,16 +19,17 @@ export type RosterSearch = {
   steps: Steps<Proposal>;
   /** From 0 to 1. */
   getProgress: () => number;
-  /** Makes the remaining steps build the proposal from the best roster so far. */
+  /** Makes the search finish soon, with the best roster so far. */
   stopEarly: () => void;
 };
 
-const OPERATIONS_PER_EMPLOYEE_DAY = 100_000;
+const OPERATIONS_PER_EMPLOYEE_WEEK = 500_000;
 const MAX_OPERATION_BUDGET = 150_000_000;
 
+/** Superlinear in the horizon, because a longer one needs both larger graphs and more iterations. */
 function getDefaultBudget({ shortfalls, employees }: FillInput): number {
   const openDayCount = new Set(shortfalls.map(({ date }) => date)).size;
-  return OPERATIONS_PER_EMPLOYEE_DAY * employees.length * Math.max(7, openDayCount);
+  return OPERATIONS_PER_EMPLOYEE_WEEK * employees.length * Math.max(1, openDayCount / 7) ** 1.75;
 }
 
 /** A lazy search that fills the open shifts in `range`. It is deterministic for the same data and request. */
@@ -46,7 +47,7 @@ export function createRosterSearch(
   function* runSearch(): Steps<Proposal> {
     const input = yield* collectFillInput(data, range);
     if (input.shortfalls.length === 0) return yield* buildProposal(input, undefined, newId);
-    context.operationBudget = Math.min(context.operationBudget, operationBudget ?? getDefaultBudget(input));
+    context.operationBudget = operationBudget ?? Math.min(MAX_OPERATION_BUDGET, getDefaultBudget(input));
     const problem = yield* buildProblem(input, data.settings.workLimits);
     return yield* buildProposal(input, yield* solveProblem(problem, context), newId);
   }
@@ -56,7 +57,7 @@ export function createRosterSearch(
     getProgress: () =>
       context.operationCount < context.operationBudget ? context.operationCount / context.operationBudget : 1,
     stopEarly() {
-      context.operationBudget = 0;
+      context.isStopRequested = true;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { SCALE, UNREACHABLE, type AssignmentCosts, type Distances, type Graph } from './graph';
 import type { RelaxedResource } from './lagrangian';
+import { getPrefixPenalty, type PrefixBounds } from './prefix-bounds';
 import { getDeviationCost, isCounted, NO_SHIFT, type Schedule, type ShiftType } from './problem';
 import type { SearchContext } from './search-context';
 
@@ -13,11 +14,12 @@ type Label = {
   /** A hash of the binding totals. Of two labels with the same node and hash, the cheaper dominates. */
   hash: number;
   cost: number;
-  /** `cost` plus the distance from `node` to the sink. */
+  /** `cost` plus the distance from `node` to the sink, plus the prefix penalty. */
   estimate: number;
 };
 
-const OPERATIONS_PER_LABEL = 60;
+const OPERATIONS_PER_LABEL = 30;
+const OPERATIONS_PER_BOUND = 7;
 
 function traceSchedule(last: Label): Schedule {
   const schedule: Schedule = [];
@@ -42,6 +44,7 @@ export function runBeamSearch(
   costs: AssignmentCosts,
   distances: Distances,
   relaxedResources: RelaxedResource[],
+  prefixBounds: PrefixBounds[],
   beamWidth: number,
   context: SearchContext,
 ): Schedule | undefined {
@@ -50,6 +53,7 @@ export function runBeamSearch(
   );
   const bounded = relaxedResources.filter(({ minRemaining }) => minRemaining);
   const targeted = relaxedResources.filter(({ resource }) => resource.target);
+  const operationsPerLabel = OPERATIONS_PER_LABEL + OPERATIONS_PER_BOUND * bounded.length;
   const zeroTotals = relaxedResources.map(() => 0);
   let beam: Label[] = [
     { parent: undefined, shiftType: NO_SHIFT, node: 0, totals: zeroTotals, hash: 0, cost: 0, estimate: 0 },
@@ -73,9 +77,10 @@ export function runBeamSearch(
         let cost = parent.cost + dayCosts[shiftType]! + (edgeCosts ? edgeCosts[edge]! : 0);
         if (cost + nextDistances[node]! >= cutoff && ending.length === 0) continue;
 
+        context.operationCount += operationsPerLabel;
         let { hash } = parent;
-        const totals = parent.totals.slice();
         const consumed = resourcesByShiftType[shiftType]!;
+        const totals = consumed.length > 0 ? parent.totals.slice() : parent.totals;
         for (let position = 0; position < consumed.length; position++) {
           const { resource, index, hashFactor } = consumed[position]!;
           if (!isCounted(resource.countModes[day], isAfterWork)) continue;
@@ -99,10 +104,9 @@ export function runBeamSearch(
           hash -= hashFactor * totals[index]!;
         }
 
-        const estimate = cost + nextDistances[node]!;
+        const estimate = cost + nextDistances[node]! + getPrefixPenalty(prefixBounds, totals, day);
         insertLabel(nextBeam, { parent, shiftType, node, totals, hash, cost, estimate }, beamWidth);
         if (nextBeam.length === beamWidth) cutoff = nextBeam[beamWidth - 1]!.estimate;
-        context.operationCount += OPERATIONS_PER_LABEL;
       }
     }
     beam = nextBeam;

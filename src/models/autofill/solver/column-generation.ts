@@ -15,11 +15,15 @@ const MAX_RELAXATION_ITERATIONS = 30;
 
 /** Fractions of the budget that remains when the phase starts. */
 const RELAXATION_BUDGET = 0.15;
-const ROUNDING_BUDGET = 0.75;
+const ROUNDING_BUDGET = 0.55;
+const MAX_ROUNDING_BUDGET = 0.8;
 
 /** Most pools are integral by `typical`, so the penalty grows quickly beyond it. */
 const INTEGRALITY_PENALTY = { initial: 0.05, typical: 2, max: 100, minGrowth: 1.08, finalGrowth: 1.4 };
 const INTEGRAL_WEIGHT = 0.95 * SCALE;
+
+const getRemainingOperations = (context: SearchContext, phaseStart: number, budgetFraction: number): number =>
+  phaseStart + budgetFraction * (context.operationBudget - phaseStart) - context.operationCount;
 
 export function createRestrictedMaster(
   { demands }: Problem,
@@ -53,14 +57,11 @@ function* runIteration(
 
 /** Approximates the linear relaxation, in which an employee works a convex combination of schedules. */
 export function* solveRelaxation(pools: ColumnPool[], master: MasterProblem, context: SearchContext): Steps {
-  const limit =
-    context.operationCount + RELAXATION_BUDGET * (context.operationBudget - context.operationCount);
-  for (
-    let iteration = 0;
-    iteration < MAX_RELAXATION_ITERATIONS && context.operationCount < limit;
-    iteration++
-  )
+  const phaseStart = context.operationCount;
+  for (let iteration = 0; iteration < MAX_RELAXATION_ITERATIONS; iteration++) {
+    if (getRemainingOperations(context, phaseStart, RELAXATION_BUDGET) <= 0) return;
     yield* runIteration(pools, master, 0, context);
+  }
 }
 
 /** Raises the integrality penalty, as slowly as the budget allows, until one column dominates each pool. */
@@ -72,8 +73,10 @@ export function* roundRelaxation(pools: ColumnPool[], master: MasterProblem, con
     const iterationStart = context.operationCount;
     yield* runIteration(pools, master, penalty, context);
     if (pools.every((pool) => getMaxWeightColumn(pool).weight >= INTEGRAL_WEIGHT)) return;
-    const limit = phaseStart + ROUNDING_BUDGET * (context.operationBudget - phaseStart);
-    const remainingIterations = (limit - context.operationCount) / (context.operationCount - iterationStart);
+    if (getRemainingOperations(context, phaseStart, MAX_ROUNDING_BUDGET) <= 0) return;
+    const remainingIterations =
+      getRemainingOperations(context, phaseStart, ROUNDING_BUDGET) /
+      (context.operationCount - iterationStart);
     const requiredGrowth = (typical / penalty) ** (1 / Math.max(1, remainingIterations));
     penalty *= penalty < typical ? Math.max(minGrowth, requiredGrowth) : finalGrowth;
   }

@@ -11,7 +11,7 @@ const RETRY_LIMITS: PricerLimits[] = [
   { maxShiftTypes: 6, maxEdgesPerDay: 5000, beamWidth: 32 },
   { maxShiftTypes: Infinity, maxEdgesPerDay: 20_000, beamWidth: 128 },
 ];
-const ATTEMPTS_PER_RETRY = 6;
+const ATTEMPTS_PER_PRICER = 4;
 
 const PRICING_CALLS_PER_EMPLOYEE = 200;
 
@@ -28,21 +28,29 @@ function getPricerLimits({ employees, demands }: Problem, { operationBudget }: S
   };
 }
 
+/** Each failed call adjusts the pricer's multipliers and margins, so the next one may succeed. */
+function* retryPricing(pricer: Pricer, dualPrices: CostMatrix): Steps<Schedule | undefined> {
+  for (let attempt = 0; attempt < ATTEMPTS_PER_PRICER; attempt++) {
+    const schedule = pricer.findSchedule(dualPrices);
+    if (schedule) return schedule;
+    yield;
+  }
+  return undefined;
+}
+
 function* findFeasibleSchedule(
   problem: Problem,
   pricer: Pricer,
   dualPrices: CostMatrix,
   context: SearchContext,
 ): Steps<Schedule | undefined> {
-  const schedule = pricer.findSchedule(dualPrices);
+  const schedule = yield* retryPricing(pricer, dualPrices);
   if (schedule) return schedule;
   if (pricer.employee.resources.every(({ min }) => min <= 0)) return dualPrices.map(() => NO_SHIFT);
   for (const limits of RETRY_LIMITS) {
     const retryPricer = yield* createPricer(problem, pricer.employee, limits, context);
-    for (let attempt = 0; attempt < ATTEMPTS_PER_RETRY; attempt++) {
-      const retried = retryPricer.findSchedule(dualPrices);
-      if (retried) return retried;
-    }
+    const retried = yield* retryPricing(retryPricer, dualPrices);
+    if (retried) return retried;
   }
   return undefined;
 }

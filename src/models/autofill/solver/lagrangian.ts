@@ -17,15 +17,25 @@ export type RelaxedResource = {
   multiplierUnit: number;
   /** The resource's factor in a label's hash. It is 0 until the resource first binds. */
   hashFactor: number;
+  /** How far above `resource.min` the beam search aims. */
+  safetyMargin: number;
 };
 
-/** In multiples of `multiplierUnit`. `MAX_MULTIPLIER` keeps path costs far below `UNREACHABLE`. */
+/** In multiples of `multiplierUnit`. */
 const INITIAL_STEP = 3;
 const MIN_STEP = 0.1;
-const MAX_MULTIPLIER = 200;
+
+/** The most that one multiplier adds to a path, which keeps distances well below `UNREACHABLE`. */
+const MAX_PATH_COST = 60_000;
 
 const STEP_GROWTH = 1.6;
 const STEP_DECAY = 0.4;
+
+/** Fractions of `resource.min`. */
+const MARGIN_STEP = 0.02;
+const MAX_MARGIN = 0.1;
+
+const MARGIN_DECAY = 0.9;
 
 export function relaxResource(graph: Graph, resource: Resource, index: number): RelaxedResource {
   const hasMin = resource.min > 0;
@@ -40,6 +50,7 @@ export function relaxResource(graph: Graph, resource: Resource, index: number): 
     lastStep: 0,
     multiplierUnit: SCALE / Math.max(1, ...resource.consumption),
     hashFactor: 0,
+    safetyMargin: 0,
   };
 }
 
@@ -65,12 +76,20 @@ export function updateMultiplier(relaxed: RelaxedResource, total: number): void 
   if (direction === 0) return;
   const factor = direction * lastStep > 0 ? STEP_GROWTH : STEP_DECAY;
   const stepSize = lastStep === 0 ? INITIAL_STEP : Math.max(MIN_STEP, Math.abs(lastStep) * factor);
-  relaxed.lastStep = direction * Math.min(MAX_MULTIPLIER, stepSize);
+  const maxDayCost = MAX_PATH_COST / resource.countModes.length;
+  relaxed.lastStep = direction * Math.min(maxDayCost, stepSize);
   const next = multiplier + relaxed.lastStep * multiplierUnit;
-  const limit = MAX_MULTIPLIER * multiplierUnit;
+  const limit = maxDayCost * multiplierUnit;
   relaxed.multiplier =
     !resource.target && multiplier * next < 0 ? 0 : Math.min(limit, Math.max(-limit, next));
   relaxed.hashFactor = 1 + ((relaxed.index * 7919) % 4093);
+}
+
+/** A beam search usually fails by ending below a minimum, so a failure raises the margin and a success lowers it. */
+export function updateSafetyMargin(relaxed: RelaxedResource, hasFailed: boolean): void {
+  const { resource, safetyMargin } = relaxed;
+  const nextMargin = hasFailed ? safetyMargin + MARGIN_STEP * resource.min : safetyMargin * MARGIN_DECAY;
+  relaxed.safetyMargin = Math.round(Math.min(nextMargin, MAX_MARGIN * resource.min));
 }
 
 export function addMultiplierCosts(

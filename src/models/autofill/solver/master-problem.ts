@@ -18,10 +18,10 @@ export function addAssignment(
   shiftType: ShiftType,
   weight: number,
 ): void {
-  const { underCost, overCost } = master.demands[day]![shiftType]!;
+  const { underCost, underCostIncrement, overCost } = master.demands[day]![shiftType]!;
   const residual = (master.residuals[day]![shiftType]! += weight);
   const price = master.multipliers[day]![shiftType]! + master.penalty * residual;
-  const lowest = 0 - underCost * SCALE;
+  const lowest = 0 - underCost * SCALE - (residual < -SCALE ? underCostIncrement * (-SCALE - residual) : 0);
   const highest = overCost * SCALE;
   master.dualPrices[day]![shiftType] = price < lowest ? lowest : price > highest ? highest : price;
 }

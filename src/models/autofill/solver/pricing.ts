@@ -14,8 +14,10 @@ import {
   isComplementary,
   relaxResource,
   updateMultiplier,
+  updateSafetyMargin,
   type RelaxedResource,
 } from './lagrangian';
+import { computePrefixBounds } from './prefix-bounds';
 import {
   getResourceTotal,
   NO_SHIFT,
@@ -104,8 +106,22 @@ export function* createPricer(
     const path = traceShortestPath(graph, costs, distances);
     const totals = relaxedResources.map(({ resource }) => getResourceTotal(resource, employee, path));
     if (relaxedResources.every((relaxed) => isComplementary(relaxed, totals[relaxed.index]!))) return path;
-    const schedule = runBeamSearch(graph, costs, distances, relaxedResources, beamWidth, context);
-    for (const relaxed of relaxedResources) updateMultiplier(relaxed, totals[relaxed.index]!);
+    const prefixBounds = relaxedResources
+      .filter(({ resource, index }) => resource.min > 0 || totals[index]! > resource.max)
+      .map((relaxed) => computePrefixBounds(relaxed, path));
+    const schedule = runBeamSearch(
+      graph,
+      costs,
+      distances,
+      relaxedResources,
+      prefixBounds,
+      beamWidth,
+      context,
+    );
+    for (const relaxed of relaxedResources) {
+      updateMultiplier(relaxed, totals[relaxed.index]!);
+      updateSafetyMargin(relaxed, schedule === undefined);
+    }
     return schedule;
   };
   return { employee, findSchedule };

@@ -37,6 +37,10 @@ export type EmployeeModel = {
   runCost: number;
   /** The cost of different shift types on two consecutive days. */
   shiftChangeCost: number;
+  /** The cost of a single day off between two working days, indexed by the shift type before it. */
+  singleDayOffCosts: number[];
+  /** The shift types of the two days before the horizon, in date order. They only affect the two costs above. */
+  previousShiftTypes: [ShiftType, ShiftType];
   /** Indexed by day. Such a day allows only `NO_SHIFT`, and counts as worked. */
   hasFixedWork: boolean[];
   /** The days next to the horizon, in date order. A run that extends beyond them satisfies its minimum length. */
@@ -47,9 +51,15 @@ export type EmployeeModel = {
   resources: Resource[];
 };
 
-export type Demand = { requiredCount: number; underCost: number; overCost: number };
+/** The costs are integers. Each missing employee after the first costs `underCostIncrement` more than the last. */
+export type Demand = {
+  requiredCount: number;
+  underCost: number;
+  underCostIncrement: number;
+  overCost: number;
+};
 
-/** The step sizes assume costs of about 1 for a preference and about 100 for a missing employee. */
+/** The step sizes assume costs of about 1 for a preference and 100 or more for a missing employee. */
 export type Problem = {
   /** Indexed by day and shift type. */
   demands: Demand[][];
@@ -58,7 +68,7 @@ export type Problem = {
   employees: EmployeeModel[];
 };
 
-export const NO_DEMAND: Demand = { requiredCount: 0, underCost: 0, overCost: 0 };
+export const NO_DEMAND: Demand = { requiredCount: 0, underCost: 0, underCostIncrement: 0, overCost: 0 };
 
 export const isCounted = (mode: CountMode | undefined, workedPreviousDay: boolean): boolean =>
   mode === 'always' || (mode === 'afterDayOff' && !workedPreviousDay);
@@ -66,8 +76,11 @@ export const isCounted = (mode: CountMode | undefined, workedPreviousDay: boolea
 export const getDeviationCost = ({ target }: Resource, total: number): number =>
   target ? target.weight * (total - target.total) ** 2 : 0;
 
-const getCoverCost = ({ requiredCount, underCost, overCost }: Demand, assignedCount: number): number =>
-  Math.max((requiredCount - assignedCount) * underCost, (assignedCount - requiredCount) * overCost);
+function getCoverCost(demand: Demand, assignedCount: number): number {
+  const missingCount = demand.requiredCount - assignedCount;
+  if (missingCount <= 0) return (assignedCount - demand.requiredCount) * demand.overCost;
+  return missingCount * (demand.underCost + (demand.underCostIncrement * (missingCount - 1)) / 2);
+}
 
 const isWorkingDay = (
   { daysBefore, hasFixedWork }: EmployeeModel,
@@ -87,18 +100,30 @@ export function getResourceTotal(resource: Resource, employee: EmployeeModel, sc
   return total;
 }
 
+export const hasSequenceCosts = ({ runCost, shiftChangeCost, singleDayOffCosts }: EmployeeModel): boolean =>
+  runCost > 0 || shiftChangeCost > 0 || singleDayOffCosts.some(Boolean);
+
+export const isShiftChange = (previous: ShiftType, next: ShiftType): boolean =>
+  previous !== next && previous !== NO_SHIFT && next !== NO_SHIFT;
+
+function getSequenceCost(employee: EmployeeModel, schedule: Schedule): number {
+  let [secondLast, last] = employee.previousShiftTypes;
+  let cost = 0;
+  for (let day = 0; day < schedule.length; day++) {
+    if (isShiftChange(last, schedule[day]!)) cost += employee.shiftChangeCost;
+    if (isWorkingDay(employee, schedule, day) && !isWorkingDay(employee, schedule, day - 1))
+      cost += employee.runCost + employee.singleDayOffCosts[secondLast]!;
+    secondLast = last;
+    last = schedule[day]!;
+  }
+  return cost;
+}
+
 /** The part of the objective that depends on one employee only, so without the cover cost. */
 export function getScheduleCost(employee: EmployeeModel, schedule: Schedule): number {
-  const { assignmentCosts, runCost, shiftChangeCost, resources } = employee;
-  let cost = 0;
-  for (let day = 0, previous = NO_SHIFT; day < schedule.length; day++) {
-    const shiftType = schedule[day]!;
-    cost += assignmentCosts[day]![shiftType]!;
-    if (shiftType !== previous && shiftType !== NO_SHIFT && previous !== NO_SHIFT) cost += shiftChangeCost;
-    if (runCost > 0 && isWorkingDay(employee, schedule, day) && !isWorkingDay(employee, schedule, day - 1))
-      cost += runCost;
-    previous = shiftType;
-  }
+  const { assignmentCosts, resources } = employee;
+  let cost = hasSequenceCosts(employee) ? getSequenceCost(employee, schedule) : 0;
+  for (let day = 0; day < schedule.length; day++) cost += assignmentCosts[day]![schedule[day]!]!;
   for (const resource of resources)
     if (resource.target) cost += getDeviationCost(resource, getResourceTotal(resource, employee, schedule));
   return cost;

@@ -3,6 +3,7 @@ export type SearchContext = {
   operationCount: number;
   /** The caller may change it between steps. */
   operationBudget: number;
+  isStopRequested?: boolean;
   random: () => number;
 };
 

@@ -1,13 +1,22 @@
 import { createLayer, SCALE, type Graph, type Layer } from './graph';
-import { NO_SHIFT, type EmployeeModel, type Problem, type ShiftType } from './problem';
+import {
+  hasSequenceCosts,
+  isShiftChange,
+  NO_SHIFT,
+  type EmployeeModel,
+  type Problem,
+  type ShiftType,
+} from './problem';
 import { advanceRun, advanceRunOverDays, INITIAL_RUN, type RunState } from './run-state';
 import type { Steps } from './search-context';
 
 type State = {
   id: number;
   run: RunState;
-  /** Always `NO_SHIFT` when shift changes have no cost. */
+  /** Always `NO_SHIFT` for an employee without sequence costs. */
   lastShiftType: ShiftType;
+  /** Charged if the next day is worked. It is nonzero only after exactly one day off. */
+  singleDayOffCost: number;
   /** Indexed by shift type: the number of days for which it stays forbidden. */
   remainingGaps: number[];
   /** Memoised by shift type. `null` is a forbidden transition. */
@@ -24,14 +33,22 @@ function createAutomaton(
   employee: EmployeeModel,
   shiftTypes: ShiftType[],
 ): Automaton {
-  const { hasFixedWork, daysBefore, daysAfter, runLimits, shiftChangeCost } = employee;
+  const { hasFixedWork, daysBefore, daysAfter, runLimits, singleDayOffCosts, previousShiftTypes } = employee;
+  const tracksShiftType = hasSequenceCosts(employee);
   const fixedWorkIndex = successionGaps.length;
   const statesByKey = new Map<string, State>();
 
-  function internState(run: RunState, lastShiftType: ShiftType, remainingGaps: number[]): State {
-    const key = `${Object.values(run).join()} ${lastShiftType} ${remainingGaps.join('')}`;
+  function internState(
+    run: RunState,
+    secondLastShiftType: ShiftType,
+    lastShiftType: ShiftType,
+    remainingGaps: number[],
+  ): State {
+    const singleDayOffCost = run.lastStatus === 'off' ? singleDayOffCosts[secondLastShiftType]! : 0;
+    const key = `${Object.values(run).join()} ${lastShiftType} ${singleDayOffCost} ${remainingGaps.join('')}`;
+    const id = statesByKey.size;
     if (!statesByKey.has(key))
-      statesByKey.set(key, { id: statesByKey.size, run, lastShiftType, remainingGaps, transitions: [] });
+      statesByKey.set(key, { id, run, lastShiftType, singleDayOffCost, remainingGaps, transitions: [] });
     return statesByKey.get(key)!;
   }
 
@@ -43,7 +60,7 @@ function createAutomaton(
     const gaps = state.remainingGaps.slice();
     for (const later of shiftTypes)
       gaps[later] = Math.max(successionGaps[shiftType]![later]!, gaps[later]! - 1);
-    return internState(run, shiftChangeCost > 0 ? shiftType : NO_SHIFT, gaps);
+    return internState(run, state.lastShiftType, tracksShiftType ? shiftType : NO_SHIFT, gaps);
   };
 
   const getNextState: Transition = (state, shiftType, day) => {
@@ -55,13 +72,15 @@ function createAutomaton(
   };
 
   const run = advanceRunOverDays(INITIAL_RUN, daysBefore, runLimits);
-  return { initialStates: run ? [internState(run, NO_SHIFT, successionGaps[NO_SHIFT]!)] : [], getNextState };
+  return {
+    initialStates: run ? [internState(run, ...previousShiftTypes, successionGaps[NO_SHIFT]!)] : [],
+    getNextState,
+  };
 }
 
 function getTransitionCost({ runCost, shiftChangeCost }: EmployeeModel, from: State, to: State): number {
-  if (from.run.lastStatus === 'off') return to.run.lastStatus === 'off' ? 0 : runCost;
-  const areBothAssigned = from.lastShiftType !== NO_SHIFT && to.lastShiftType !== NO_SHIFT;
-  return areBothAssigned && from.lastShiftType !== to.lastShiftType ? shiftChangeCost : 0;
+  if (from.run.lastStatus === 'off') return to.run.lastStatus === 'off' ? 0 : runCost + from.singleDayOffCost;
+  return isShiftChange(from.lastShiftType, to.lastShiftType) ? shiftChangeCost : 0;
 }
 
 type Expansion = { layer: Layer; nextStates: State[] };
@@ -73,7 +92,7 @@ function expandStates(
   day: number,
   getNextState: Transition,
 ): Expansion {
-  const layer = createLayer(employee.runCost > 0 || employee.shiftChangeCost > 0);
+  const layer = createLayer(hasSequenceCosts(employee));
   const edgeStates: State[] = [];
   for (const state of states) {
     for (const shiftType of shiftTypes) {

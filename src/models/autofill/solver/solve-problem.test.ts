@@ -25,6 +25,8 @@ function anyProblem(employeeCount, dayCount, shiftTypeCount) {
     assignmentCosts: anyArray(dayCount, anyRow(1, fc.option(anyInteger(0, 3), { nil: undefined }))),
     runCost: anyInteger(0, 1),
     shiftChangeCost: anyInteger(0, 1),
+    singleDayOffCosts: anyRow(0, anyInteger(0, 1)),
+    previousShiftTypes: fc.constant([0, 0]),
     hasFixedWork: anyArray(dayCount, fc.constant(false)),
     daysBefore: fc.constant([]),
     daysAfter: fc.constant([]),
@@ -38,6 +40,7 @@ function anyProblem(employeeCount, dayCount, shiftTypeCount) {
   const demand = fc.record({
     requiredCount: anyInteger(0, 2),
     underCost: fc.constant(100),
+    underCostIncrement: anyInteger(0, 20),
     overCost: anyInteger(1, 50),
   });
   return fc.record({

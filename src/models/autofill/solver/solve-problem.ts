@@ -7,6 +7,12 @@ import type { Pricer } from './pricing';
 import { getRosterCost, type Problem, type Roster, type Schedule } from './problem';
 import { shuffleItems, type SearchContext, type Steps } from './search-context';
 
+/** If construction takes more of the budget than this, column generation would get too few iterations. */
+const LOCAL_SEARCH_THRESHOLD = 0.17;
+
+/** After a stop request, this many operations round the current fractional solution. */
+const FINISHING_OPERATIONS = 8_000_000;
+
 const MIN_NEIGHBOURHOOD_SIZE = 4;
 const MAX_NOISE = 200;
 const OVERHEAD_OPERATIONS_PER_ASSIGNMENT = 30;
@@ -39,7 +45,7 @@ function* improveIncumbent(
   incumbent: Incumbent,
   context: SearchContext,
 ): Steps {
-  if (context.operationCount > context.operationBudget * 0.25)
+  if (context.operationCount > context.operationBudget * LOCAL_SEARCH_THRESHOLD)
     yield* runLocalSearch(problem, pricers, incumbent.roster);
   const rootPools = createPools(pricers, incumbent.roster);
   const rootMaster = createRestrictedMaster(problem, rootPools);
@@ -89,6 +95,11 @@ export function* solveProblem(problem: Problem, context: SearchContext): Steps<R
   const incumbent = { roster: initial.roster };
   const improvement = improveIncumbent(problem, initial.pricers, incumbent, context);
   while (context.operationCount < context.operationBudget) {
+    if (context.isStopRequested)
+      context.operationBudget = Math.min(
+        context.operationBudget,
+        context.operationCount + FINISHING_OPERATIONS,
+      );
     improvement.next();
     yield;
   }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type * as english from './en';
 
-export type English = typeof english;
+type English = typeof english;
 
 type SameKeys<Texts> = { [Key in keyof Texts]: Texts[Key] extends string ? string : SameKeys<Texts[Key]> };
 

@@ -14,7 +14,7 @@ import type { KeyValueStore } from '../ports/storage';
 const PREFIX = 'data.';
 const ROOT_KEY = `${PREFIX}root`;
 
-export type PartTexts = [name: string, text: string][];
+type PartTexts = [name: string, text: string][];
 
 export type Save = {
   snapshot: Snapshot;

@@ -56,7 +56,7 @@ export function DateTimeInput({
 
   return (
     <>
-      <Text aria-hidden style={inputStyle}>
+      <Text aria-hidden style={[inputStyle, styles.value]}>
         {shown}
       </Text>
       <Tappable
@@ -81,4 +81,4 @@ export function DateTimeInput({
   );
 }
 
-const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ value: { paddingRight: 0 }, wheel: { alignSelf: 'center' } });

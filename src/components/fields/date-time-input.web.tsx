@@ -40,7 +40,7 @@ export function DateTimeInput({
 
   return (
     <>
-      <Text aria-hidden style={[inputStyle, isEditing && styles.unseen]}>
+      <Text aria-hidden style={[inputStyle, styles.value, isEditing && styles.unseen]}>
         {shown}
       </Text>
       {input}
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
   input: { position: 'absolute', top: 0, height: '100%', marginTop: 0, paddingRight: 0 },
   // Leaves room for AM and PM in the narrowest field.
   time: { paddingLeft: 0, textAlign: 'center', letterSpacing: -0.8 },
+  value: { paddingRight: 0 },
   unseen: { opacity: 0 },
 });

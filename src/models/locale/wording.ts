@@ -5,6 +5,8 @@ import { isHalfDay } from '../time-off/absence';
 import type { TimeOff } from '../time-off/time-off-schema';
 import { dotted, type Formatters } from './formatters';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** What it takes to put records into the user's words. */
 export type Wording = { t: Translate; format: Formatters };
 
@@ -17,7 +19,12 @@ export const shiftTimes = ({ t, format }: Wording, shift: WorkTimes): string =>
 
 /** 22:00 – 06:00 · +1 day · 7.5 h */
 export const shiftSummary = (wording: Wording, shift: WorkTimes): string =>
-  shift.isRest ? '' : dotted(shiftTimes(wording, shift), wording.format.hours(workedMinutes(shift)));
+  shift.isRest
+    ? ''
+    : dotted(
+        shiftTimes(wording, shift),
+        wording.format.hours(workedMinutes(shift)).replace(' ', NO_BREAK_SPACE),
+      );
 
 /** Permit · 10:00 – 12:00 */
 export function timeOffName({ t, format }: Wording, request: TimeOff): string {

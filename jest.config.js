@@ -13,17 +13,20 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
 ];
 
-function createProject(platform) {
-  const babelTransform = [
+function createBabelTransform(platform, { supportsReactCompiler }) {
+  return [
     'babel-jest',
     {
       presets: ['babel-preset-expo'],
       // The preset leaves import() to Metro, and Jest's CommonJS runtime cannot execute it.
       plugins: ['@babel/plugin-transform-dynamic-import'],
-      // supportsReactCompiler compiles the components as the release build does.
-      caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+      caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler },
     },
   ];
+}
+
+function createProject(platform) {
+  const plainTransform = createBabelTransform(platform, { supportsReactCompiler: false });
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -32,8 +35,16 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-    // The first pattern must equal the preset's key to replace its entry.
-    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transform: {
+      // The React Compiler doubles the transform time, so it runs only on the directories with native-only
+      // components. The browser tests cover its output for the rest.
+      '/src/(design-system|components/fields)/.+\\.tsx?$': createBabelTransform(platform, {
+        supportsReactCompiler: true,
+      }),
+      // This pattern must equal the preset's key to replace its entry.
+      '\\.[jt]sx?$': plainTransform,
+      '\\.mjs$': plainTransform,
+    },
   };
 }
 

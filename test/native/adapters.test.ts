@@ -7,6 +7,7 @@ import './adapters/locale';
 import './adapters/reminders';
 import './adapters/calendar';
 import './adapters/time-zone';
+import './adapters/workbook';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),

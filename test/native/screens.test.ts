@@ -5,3 +5,4 @@ import './screens/pickers';
 import './screens/billing';
 import './screens/reminders';
 import './screens/system-calendar';
+import './screens/importing';

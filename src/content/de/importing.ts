@@ -90,6 +90,7 @@ export default {
     invalidEvent: 'der Termin ist nicht lesbar',
     invalidRecurrence: 'die Wiederholung ist nicht lesbar',
     unboundedRecurrence: 'wiederholt sich endlos, gelesen wird nur das kommende Jahr',
+    convertedToDate: 'die Tabelle hat aus den Zeiten ein Datum gemacht. Schreibe sie wie 9:00-17:00',
   },
   mode: {
     title: 'Bereits geplante Schichten',
@@ -116,4 +117,6 @@ export default {
   imported_other: '{{count, number}} Schichten importiert',
   updated: 'Kalender aktualisiert',
   receivedFile: 'Empfangene Datei',
+  removedCount_one: '{{count, number}} geplante Schicht wird entfernt.',
+  removedCount_other: '{{count, number}} geplante Schichten werden entfernt.',
 } satisfies Catalogue['importing'];

@@ -88,6 +88,7 @@ export default {
     invalidEvent: 'the event cannot be read',
     invalidRecurrence: 'its repeat rule cannot be followed',
     unboundedRecurrence: 'it repeats without end, so only the coming year is read',
+    convertedToDate: 'the spreadsheet turned its times into a date. Write them like 9:00-17:00',
   },
   mode: {
     title: 'Shifts that are already planned',
@@ -113,4 +114,6 @@ export default {
   imported_other: '{{count, number}} shifts imported',
   updated: 'Calendar updated',
   receivedFile: 'Received file',
+  removedCount_one: '{{count, number}} planned shift is removed.',
+  removedCount_other: '{{count, number}} planned shifts are removed.',
 } as const;

@@ -90,6 +90,7 @@ export default {
     invalidEvent: 'el evento no se puede leer',
     invalidRecurrence: 'la regla de repetición no se puede seguir',
     unboundedRecurrence: 'se repite sin fin: solo se lee el próximo año',
+    convertedToDate: 'la hoja de cálculo convirtió las horas en una fecha. Escríbelas como 9:00-17:00',
   },
   mode: {
     title: 'Turnos ya planificados',
@@ -115,4 +116,6 @@ export default {
   imported_other: '{{count, number}} turnos importados',
   updated: 'Calendario actualizado',
   receivedFile: 'Archivo recibido',
+  removedCount_one: 'Se elimina {{count, number}} turno planificado.',
+  removedCount_other: 'Se eliminan {{count, number}} turnos planificados.',
 } satisfies Catalogue['importing'];

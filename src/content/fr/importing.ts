@@ -90,6 +90,7 @@ export default {
     invalidEvent: 'l’événement est illisible',
     invalidRecurrence: 'la règle de répétition est inapplicable',
     unboundedRecurrence: 'la répétition est sans fin : seule l’année à venir est lue',
+    convertedToDate: 'le tableur a transformé les horaires en date. Écrivez-les comme 9:00-17:00',
   },
   mode: {
     title: 'Postes déjà planifiés',
@@ -115,4 +116,6 @@ export default {
   imported_other: '{{count, number}} postes importés',
   updated: 'Calendrier mis à jour',
   receivedFile: 'Fichier reçu',
+  removedCount_one: '{{count, number}} poste planifié est supprimé.',
+  removedCount_other: '{{count, number}} postes planifiés sont supprimés.',
 } satisfies Catalogue['importing'];

@@ -90,6 +90,7 @@ export default {
     invalidEvent: 'l’evento non è leggibile',
     invalidRecurrence: 'la regola di ripetizione non è applicabile',
     unboundedRecurrence: 'si ripete senza fine: viene letto solo il prossimo anno',
+    convertedToDate: 'il foglio di calcolo ha trasformato gli orari in una data. Scrivili come 9:00-17:00',
   },
   mode: {
     title: 'Turni già pianificati',
@@ -115,4 +116,6 @@ export default {
   imported_other: '{{count, number}} turni importati',
   updated: 'Calendario aggiornato',
   receivedFile: 'File ricevuto',
+  removedCount_one: '{{count, number}} turno pianificato viene rimosso.',
+  removedCount_other: '{{count, number}} turni pianificati vengono rimossi.',
 } satisfies Catalogue['importing'];

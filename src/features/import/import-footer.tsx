@@ -46,7 +46,10 @@ export function ImportFooter({
   const commit = useCommit();
   const { changes, people, skipped } = plan;
   const overLimitCount = people.filter(({ exceedsFreeLimit }) => exceedsFreeLimit).length;
+  const removedCount = changes.remove.filter(({ isRest }) => !isRest).length;
+  // These repeat sections that may be scrolled out of view.
   const warnings = [
+    removedCount > 0 && t('importing.removedCount', { count: removedCount }),
     overLimitCount > 0 && t('importing.people.overLimit', { count: overLimitCount }),
     skipped.length > 0 && t('importing.skippedCount', { count: skipped.length }),
   ];

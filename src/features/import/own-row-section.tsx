@@ -45,7 +45,9 @@ export function OwnRowSection({ people, onSelect, onImportTeam }: Props): ReactN
           value={value}
           onChange={selectRow}
         />
-        <Button label={t('importing.people.importTeam')} kind="muted" compact onPress={onImportTeam} />
+        {value === NO_SELECTION && (
+          <Button label={t('importing.people.importTeam')} kind="muted" compact onPress={onImportTeam} />
+        )}
       </Card>
     </Section>
   );

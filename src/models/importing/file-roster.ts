@@ -35,6 +35,7 @@ export type SkipReason =
   | 'wrongWeekday'
   | 'noTimes'
   | 'invalidTimes'
+  | 'convertedToDate'
   | 'invalidBreak'
   | 'invalidDuration'
   | 'noPerson'

@@ -24,6 +24,14 @@ describe('calendar file', () => {
     expect(renamed.lines).toEqual((await readRoster(text)).lines);
   });
 
+  it.each([
+    ['CR line breaks', '\r'],
+    ['trailing spaces', '  \r\n'],
+  ])('reads a file with %s', async (_, lineBreak) => {
+    const text = buildCalendar('DTSTART:20270412T040000Z DTEND:20270412T120000Z').replaceAll('\n', lineBreak);
+    expect((await readRoster(text)).lines).toEqual(['2027-04-12 06:00-14:00']);
+  });
+
   it('keeps wall times across a DST transition', async () => {
     const { lines } = await readRoster(
       buildCalendar(

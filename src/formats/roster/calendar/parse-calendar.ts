@@ -40,11 +40,16 @@ function toSkippedEntry({ lineNumber, text }: ComponentText, reason: SkipReason)
   return { rowNumber: lineNumber, text: formatExcerpt([summary, start]), reason };
 }
 
+/** Converts bare CR line breaks and removes trailing spaces. A space before a folded line is content and stays. */
+const normalizeLines = (text: string): string =>
+  text.replace(/\r(?!\n)/g, '\n').replace(/(?<! ) +(?=\r?\n(?![ \t]))/g, '');
+
 export async function parseCalendar(
-  text: string,
+  rawText: string,
   today: IsoDate,
   report: ReportProgress,
 ): Promise<Result<Layout, ImportError>> {
+  const text = normalizeLines(rawText);
   if (!/END:VCALENDAR/i.test(text.trimEnd().slice(-200))) return fail({ code: 'damaged' });
   const components = splitComponents(text, 'VEVENT');
   if (components.length > IMPORT_LIMITS.entries) return fail({ code: 'entries' });

@@ -7,7 +7,7 @@ export type Rows = readonly Row[];
 export type Sheet = { name: string; rows: Rows };
 
 const MAX_EXCERPT_CELLS = 6;
-const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\0-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 
 export const countColumns = (rows: Rows): number => rows.reduce((max, row) => Math.max(max, row.length), 0);
 

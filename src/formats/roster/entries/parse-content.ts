@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY } from '@/models/dates/clock-time';
+import { isIsoDate } from '@/models/dates/iso-date';
 import type { EntryContent, SkipReason } from '@/models/importing/file-roster';
 import { fail, succeed, type Result } from '@/models/result';
 import { breakFits, endsNextDay, spanMinutes, type Times } from '@/models/shifts/shift-time';
@@ -99,7 +100,7 @@ export function parseContent(
   const hasText = hasDigits(raw.text) || hasLetters(raw.text) || !label;
   const text = hasText ? raw.text : label;
   const cell = parseShiftCell(text, raw.earliestStart);
-  if (!cell.isValid) return fail('invalidTimes');
+  if (!cell.isValid) return fail(isIsoDate(text) ? 'convertedToDate' : 'invalidTimes');
   if (cell.shifts.length === 0) return toCodeDays(text, endDayOffset ?? 0);
 
   const rowLabel = hasText ? removeTimeRange(label) : '';

@@ -50,7 +50,7 @@ describe('a cell', () => {
     expect(formatContents(await readCells([cell]))).toBe(expected);
   });
 
-  it.each(['9-25', '9:75-17:00', '9-12 / 14-', '9-13 14:00', '8,15-16,15', '2027-09-17', '#N/A'])(
+  it.each(['9-25', '9:75-17:00', '9-12 / 14-', '9-13 14:00', '8,15-16,15', '#N/A'])(
     '%j is skipped as invalidTimes',
     async (cell) => {
       expect(await readCells([cell, 'N'])).toMatchObject({

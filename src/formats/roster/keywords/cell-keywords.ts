@@ -34,8 +34,12 @@ const KIND_BY_KEYWORD = new Map(
 const SHIFT_NAME =
   /\b(early|late|nights?|morning|afternoon|evening|days?|shift|on.?call|[ap]m|opening|closing|mattin[ao]|pomeriggio|sera|notte|turno|apertura|chiusura|(fruh|spat|nacht|tag|mittel|zwischen)(dienst|schicht)?|schicht|manana|tarde|noche|guardia|cierre|matin|midi|soir|nuit|jour|journee|garde|ouverture|fermeture)\b/;
 
-const SUMMARY_LABEL =
-  /^(sub|grand |daily |weekly )?(total(s|e|i|es)?|totaux|tot|sum|summe|somma|suma|somme|gesamt\w*|hours|stunden|ore|horas|heures|count|headcount|staffing|coverage|besetzung|anzahl|effectifs?|notes?|notas?|bemerkung(en)?|comments?)($|[^a-z ]| (hours|hrs|staff|ore|stunden|horas|heures|per|pro|par|por|de|des|of|[^a-z]))/;
+const TOTAL_LABEL =
+  /^(sub|grand |daily |weekly )?(total(s|e|i|es)?|totaux|summe|gesamt\w*|headcount|staffing|coverage|besetzung|anzahl|effectifs?)\b/;
+
+/** These words could start a person's name, so only a unit or a preposition may follow them. */
+const DETAIL_LABEL =
+  /^(daily |weekly )?(tot|sum|somma|suma|somme|hours|stunden|ore|horas|heures|count|notes?|notas?|bemerkung(en)?|comments?)($|[^a-z ]| (hours|hrs|staff|ore|stunden|horas|heures|per|pro|par|por|de|des|of|[^a-z]))/;
 
 const LEGEND_LABEL = /^(legend[ae]?|leyenda|key|codes?)\s*(:|$)/;
 
@@ -58,6 +62,9 @@ export const isAbsenceKind = (kind: KeywordKind | null): kind is 'rest' | 'vacat
 export const isShiftName = (text: string): boolean => SHIFT_NAME.test(normalizeText(text));
 
 /** Matches the label of a totals row or a remarks row. */
-export const isSummaryLabel = (text: string): boolean => SUMMARY_LABEL.test(normalizeText(text));
+export function isSummaryLabel(text: string): boolean {
+  const normalized = normalizeText(text);
+  return TOTAL_LABEL.test(normalized) || DETAIL_LABEL.test(normalized);
+}
 
 export const isLegendLabel = (text: string): boolean => LEGEND_LABEL.test(normalizeText(text));

@@ -1,13 +1,15 @@
 import { normalizeText } from '@/models/importing/normalize-text';
+import { perKey } from '@/models/lists';
 
 // Each constant is a whitespace-separated list of regular expressions. Headers are matched without spaces or
 // punctuation, so the same list covers "Start Time", "start_time" and "Startzeit".
-const ARTICLES = 'of di del della de du des d l la';
+const ARTICLES = 'of di del della de du des d la';
 const SHIFT = 'shifts? duty roster turno turni schicht dienst poste service servizio servicio';
 const QUALIFIERS = `${ARTICLES} ${SHIFT} scheduled? sched planned work working arbeits lavoro trabajo travail local`;
 const DATE = 'dates? day data giorno datum tag fecha dia jour';
 const TIME = 'times? ora orario zeit uhrzeit hora horario heure horaires?';
-const DAY_PART = String.raw`\d am pm morning afternoon mattina pomeriggio manana tarde matin apresmidi soir`;
+const DAY_PART = String.raw`\d am pm morning afternoon evening mattina pomeriggio sera vormittag nachmittag manana
+  tarde matin apresmidi soir`;
 const START = `starts? starting begins? from in inizio dalle dal da entrata ingresso beginnt? anfang von ab kommen
   inicio inicial comienzo desde entrada debut arrivee prise`;
 const END = `ends? ending finish stop until till to out fine alle al uscita ende endet bis gehen schluss
@@ -65,7 +67,7 @@ const PATTERN_BY_ROLE = {
   lastName: buildPattern(LAST_NAME, PERSON),
   person: buildPattern(
     `${PERSON} ${NAME}`,
-    `${ARTICLES} ${PERSON} ${NAME} ${FIRST_NAME} ${LAST_NAME} full display completo complet e y et und and`,
+    `${ARTICLES} l ${PERSON} ${NAME} ${FIRST_NAME} ${LAST_NAME} full display completo complet e y et und and`,
   ),
   personId: buildPattern(
     `${toAlternation(`${PERSON} emp`)}(?:id|no|nr|number|nummer|code) email matricola matricule`,
@@ -92,13 +94,24 @@ export type ColumnRole = keyof typeof PATTERN_BY_ROLE;
 
 const ROLES = Object.keys(PATTERN_BY_ROLE) as ColumnRole[];
 
+const findRole = perKey((key: string) => ROLES.find((role) => PATTERN_BY_ROLE[role].test(key)) ?? null);
+
+const DAY_PART_WORDS = new RegExp(`(?<![a-z])${toAlternation(DAY_PART)}(?![a-z])`, 'g');
+
+/** Returns the start of a header's first word, ignoring day parts: "in" for both "AM In" and "In 2". */
+export const getHeaderStem = (header: string): string | undefined =>
+  normalizeText(header)
+    .replace('-', '')
+    .replace(DAY_PART_WORDS, '')
+    .match(/[a-z]{2,5}/)?.[0];
+
 /** Classifies a column header in any of the five languages. */
 export function classifyHeader(header: string): ColumnRole | undefined {
   if (header.length > MAX_HEADER_LENGTH) return undefined;
   // "(paid)" stays in the key, so that "Break (paid)" is not deducted as a break.
   const key = normalizeText(header).replace(/\((?!paid).*?\)|\[.*?\]|[^a-z\d]/g, '');
   if (!/[a-z]/.test(key) || key.length > MAX_KEY_LENGTH) return undefined;
-  return ROLES.find((role) => PATTERN_BY_ROLE[role].test(key));
+  return findRole(key) ?? undefined;
 }
 
 /** Matches headers such as "Location" and "Role", whose values are never people. */

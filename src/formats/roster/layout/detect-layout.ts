@@ -5,12 +5,21 @@ import { parseGrid } from './grid/parse-grid';
 import type { Layout } from './layout';
 import { extractLegend } from './legend';
 import { parseList } from './list/parse-list';
+import { appendSectionDates, mergeHeaderRows } from './list/rewrite-list';
+import { splitCombinedRows } from './split-rows';
 
 /** Returns `undefined` if the sheet is neither a list nor a grid. */
 export function detectLayout(sheet: Sheet, fileName: string): Layout | undefined {
   const parseDate = perKey(parsePartialDate);
   const fallbackTitles = [sheet.name, fileName];
-  const { legend, rows } = extractLegend(sheet.rows);
-  const layout = parseList(rows, fallbackTitles, parseDate) ?? parseGrid(rows, fallbackTitles, parseDate);
-  return layout && { ...layout, legend };
+  const { rows: splitRows, rowNumbers } = splitCombinedRows(sheet.rows, parseDate);
+  const { legend, rows } = extractLegend(splitRows);
+  const layout =
+    parseList(mergeHeaderRows(rows), fallbackTitles, parseDate) ??
+    parseGrid(rows, fallbackTitles, parseDate) ??
+    parseList(appendSectionDates(rows, parseDate), fallbackTitles, parseDate);
+  if (!layout) return undefined;
+  for (const entry of [...layout.entries, ...layout.skipped])
+    entry.rowNumber = rowNumbers[entry.rowNumber - 1] ?? entry.rowNumber;
+  return { ...layout, legend };
 }

@@ -22,7 +22,7 @@ export function parseCodeHint(description: string): CodeHint | undefined {
   const phrases = [description, ...description.split(/ [-–—] |[(:]/)];
   const kind = phrases.map(classifyKeyword).find(isAbsenceKind);
   if (kind) return { kind };
-  if (classifyKeyword(description) === 'closed') return { kind: 'rest' };
+  if (classifyKeyword(description) === 'closed' || /^none$/i.test(description)) return { kind: 'rest' };
   const { shifts, breakMin } = parseShiftCell(description);
   const range = shifts.length === 1 ? shifts[0]?.range : undefined;
   if (!range) return undefined;

@@ -2,7 +2,7 @@ import { hoursToMinutes } from '@/models/dates/clock-time';
 import { sumBy } from '@/models/lists';
 import { spanMinutes } from '@/models/shifts/shift-time';
 import { readDecimal, readHours } from '@/models/typed-text';
-import { hasDigits, hasLetters } from '../cells/sheet';
+import { hasDigits } from '../cells/sheet';
 import { classifyKeyword } from '../keywords/cell-keywords';
 import { findTimeRanges, normalizeTimeText, resolveTimeRange } from './parse-time';
 
@@ -14,7 +14,7 @@ const HOURS_AND_MINUTES =
 
 /** Returns the minutes in `30`, `30 min`, `0:30`, `0.5`, `1h 15m` or `12:00-12:30`, and otherwise `NaN`. */
 export function parseBreak(cell: string, isInMinutes: boolean = false): number {
-  if (!hasDigits(cell)) return !hasLetters(cell) || classifyKeyword(cell) === 'no' ? 0 : NaN;
+  if (!hasDigits(cell)) return /^[-–—/.\s]*$/.test(cell) || classifyKeyword(cell) === 'no' ? 0 : NaN;
   // `0.30` and `0,45` are hours and minutes. As decimal hours they would be 18 and 27 minutes.
   const [, hours, minutes] =
     /^(\d\d?):(\d\d)(?::\d\d)?$/.exec(cell) ?? /^([0-4])[.,](15|30?|45)$/.exec(cell) ?? [];

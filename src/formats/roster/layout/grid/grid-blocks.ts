@@ -67,7 +67,8 @@ function isPeriodLabel(text: string): boolean {
 }
 
 /** Detects a merged title, or a row of months, week numbers, "Start" and "End", or "AM" and "PM". */
-function isSubheaderRow(cells: Row, { firstDayColumn, headers }: Grid): boolean {
+function isSubheaderRow({ rows, firstDayColumn, headers }: Grid, row: number): boolean {
+  const cells = rows[row] ?? [];
   const texts = getDistinctCells(cells.slice(firstDayColumn));
   if (texts.length === 0) return false;
   if (texts.length === 1 && texts[0] === cells[firstDayColumn - 1]) return true;
@@ -78,6 +79,12 @@ function isSubheaderRow(cells: Row, { firstDayColumn, headers }: Grid): boolean 
     .map(classifyHeader);
   if (roles.includes('start') && (roles.includes('end') || texts.length === 2)) return true;
 
+  // Elsewhere, "April" or "Jan" is a name and "AM" is a code.
+  const isNextToHeader = headers.some(
+    (header) =>
+      row >= header.row - MAX_SUBHEADER_ROWS && row <= Math.max(header.row, header.weekdayRow ?? 0) + 1,
+  );
+  if (!isNextToHeader) return false;
   const labels = getNonEmptyCells(cells.slice(0, firstDayColumn));
   if (!labels.every((text) => isPeriodLabel(text) || classifyHeader(text))) return false;
   const [firstPart, secondPart] = cells.slice(firstDayColumn, headers[0]?.days[1]?.column).filter(Boolean);
@@ -118,7 +125,7 @@ export function getGridBlocks(grid: Grid, fallbackTitles: readonly string[]): Gr
   const { rows, headers, parseDate } = grid;
   const columnCount = countColumns(rows);
   const headerRows = new Set(headers.flatMap(({ row, weekdayRow }) => [row, weekdayRow]));
-  const isBodyRow = rows.map((cells, row) => !headerRows.has(row) && !isSubheaderRow(cells, grid));
+  const isBodyRow = rows.map((_, row) => !headerRows.has(row) && !isSubheaderRow(grid, row));
   const titledDates = headers.map(({ days }, index) => ({
     dates: days.map(({ date }) => date),
     title: parseTitlePeriod([

@@ -84,6 +84,7 @@ const GRIDS = {
       'Ada 2027-04-12 [Night]',
     ],
   ],
+  'names right of the days': ['Area,2027-04-12,2027-04-13,Name\nBar,N,,Kim', ['Kim 2027-04-12 [N]']],
   'a column of departments before the names': [
     ',,2027-04-12,2027-04-13\nBar,Kim,N,\nBar,Sam,,N',
     ['Kim 2027-04-12 [N]', 'Sam 2027-04-13 [N]'],
@@ -141,6 +142,7 @@ describe('grid layout', () => {
   it.each([
     ['a shift under an invalid date', 'Sam,,,6-14,', 'noDate'],
     ['unparsable times', 'Sam,6-41,,,', 'invalidTimes'],
+    ['times that a spreadsheet converted to a date', 'Sam,2027-09-17,,,', 'convertedToDate'],
     ['a row without a name', ',,22-6,,', 'noPerson'],
     ['open shifts', 'Open shifts,,,,14-22', 'noPerson'],
     ['a headcount row', 'On duty,2,2,1,1', 'onlyNumbers'],
@@ -150,6 +152,11 @@ describe('grid layout', () => {
       lines: ['Kim 2027-04-12 [N]', 'Ada 2027-04-13 [N]'],
       skipped: [`4 ${reason}`],
     });
+  });
+
+  it('reports the sheet’s row number after splitting a header row', async () => {
+    const text = 'Name,Mon In,Mon Out,Tue In,Tue Out,Wed In,Wed Out\nKim,09:00,25:00,09:00,17:00';
+    expect((await readRoster(text)).skipped).toEqual(['2 invalidTimes']);
   });
 
   it('does not read legend rows as people', async () => {

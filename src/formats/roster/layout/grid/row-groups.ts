@@ -1,6 +1,6 @@
 import { normalizeText } from '@/models/importing/normalize-text';
 import { getColumn, getDistinctCells, getNonEmptyCells, hasLetters, isEmptyRow } from '../../cells/sheet';
-import { isLegendLabel, isSummaryLabel } from '../../keywords/cell-keywords';
+import { isLegendLabel, isShiftName, isSummaryLabel } from '../../keywords/cell-keywords';
 import { classifyHeader, getNameColumns, type ColumnRole } from '../../keywords/column-keywords';
 import { isWeekLabel } from '../../keywords/date-keywords';
 import { findMaxBy, getMatchRatio } from '../../scoring';
@@ -38,7 +38,8 @@ function findNameColumns({ rows, firstDayColumn, parseDate }: Grid, blocks: read
     .flatMap(({ bodyRows }) => bodyRows.map((row) => rows[row] ?? []))
     .filter((cells) => !isEmptyRow(cells.slice(firstDayColumn)));
   const roles = blocks[0]?.columnRoles ?? [];
-  const labelled = getNameColumns(firstDayColumn > 0 ? roles.slice(0, firstDayColumn) : roles);
+  const leading = getNameColumns(roles.slice(0, firstDayColumn));
+  const labelled = leading.length > 0 ? leading : getNameColumns(roles);
   if (labelled.some((column) => body.some((cells) => cells[column]))) return labelled;
 
   const isPossibleName = (text: string): boolean =>
@@ -48,8 +49,9 @@ function findNameColumns({ rows, firstDayColumn, parseDate }: Grid, blocks: read
   function scoreColumn(column: number): number {
     const values = getDistinctCells(getColumn(body, column)).filter(isPossibleName);
     const textCount = values.filter((value) => hasLetters(value) || hasTimeRange(value)).length;
-    // The fraction lets a column of staff numbers win if no column has text.
-    return textCount + values.length / (body.length + 1);
+    // The fraction lets a column of staff numbers or start times win if no column has text.
+    const numberCount = values.filter((value) => /^[\d:]+$/.test(value)).length;
+    return textCount + numberCount / (body.length + 1);
   }
   const column = findMaxBy(Array.from({ length: firstDayColumn }).keys(), scoreColumn);
   return column !== undefined && scoreColumn(column) > 0 ? [column] : [];
@@ -96,7 +98,7 @@ function continuesGroup(group: RowGroup, row: GridRow, hasNameColumn: boolean): 
  */
 function detachUnnamedRows(groups: RowGroup[]): RowGroup[] {
   const hasUnnamedRow = ({ name, rows }: RowGroup): boolean =>
-    !!name && rows.some((row) => !row.role && !row.name);
+    !!name && !isShiftName(name) && !hasTimeRange(name) && rows.some((row) => !row.role && !row.name);
   const candidates = groups.filter(hasUnnamedRow);
   const isConsistent =
     candidates.length >= Math.min(2, groups.length) &&

@@ -1,3 +1,4 @@
+import { normalizeText } from '@/models/importing/normalize-text';
 import {
   countColumns,
   getColumn,
@@ -9,10 +10,12 @@ import {
 } from '../../cells/sheet';
 import {
   classifyHeader,
+  getHeaderStem,
   getNameColumns,
   isAssignmentHeader,
   type ColumnRole,
 } from '../../keywords/column-keywords';
+import { isWeekLabel } from '../../keywords/date-keywords';
 import { findMaxBy, getMatchRatio } from '../../scoring';
 import { extractTimeSuffix, isDefiniteDate, type DateParser } from '../../values/parse-date';
 import { hasTimeRange } from '../../values/parse-shift-cell';
@@ -72,14 +75,14 @@ function findTimeColumns(sample: Sample, role: 'start' | 'end'): number[] {
   const columns = getColumnsByRole(sample, role);
   const dateColumns = filterDateColumns(sample, columns);
   const timeColumns = columns.filter((column) => !dateColumns.includes(column));
+  const filledColumns = filterByAnyValue(sample, timeColumns, isTime);
   const candidates =
-    filterByAnyValue(sample, timeColumns, isTime).length > 0
-      ? timeColumns
+    filledColumns.length > 0
+      ? filledColumns
       : [...filterByAnyValue(sample, dateColumns, extractTimeSuffix), ...timeColumns];
   // "Start 2" is the second half of a split shift, but "Clock in" after "Start" repeats the same shift.
-  const getStem = (column = -1): string | undefined =>
-    sample.header[column]?.toLowerCase().match(/[a-z]{2,5}/)?.[0];
-  return candidates.filter((column) => getStem(column) === getStem(candidates[0]));
+  const stems = candidates.map((column) => getHeaderStem(sample.header[column] ?? ''));
+  return candidates.filter((_, index) => stems[index] === stems[0]);
 }
 
 function findTimePairs(sample: Sample): ListColumns['timePairs'] {
@@ -100,6 +103,11 @@ function findDateColumn(sample: Sample, allowsUnlabelled: boolean): number | und
     filterByMostValues(sample, unlabelled, (text) => isDefiniteDate(parseDate(text)))[0] ??
     filterByMostValues(sample, getColumnsByRole(sample, 'date'), (text) => parseDate(text)?.day)[0]
   );
+}
+
+function findWeekdayColumn(sample: Sample): number | undefined {
+  const isWeekdayName = (text: string): boolean => !!sample.parseDate(text) && !sample.parseDate(text)?.day;
+  return filterByMostValues(sample, getColumnsByRole(sample, 'date'), isWeekdayName)[0];
 }
 
 function findRangeColumns(sample: Sample, allowsUnlabelled: boolean): number[] {
@@ -150,7 +158,12 @@ export function detectListColumns(header: Row, body: Rows, parseDate: DateParser
   const hasNames = getNameColumns(roles).length > 0;
   const timePairs = findTimePairs(sample);
   const timeRanges = findRangeColumns(sample, hasNames && timePairs.length === 0);
-  const date = findDateColumn(sample, hasNames || timePairs.length > 0);
+  const weekday = findWeekdayColumn(sample);
+  // Weekdays can replace the dates only in a list of a single week.
+  const isSingleWeek =
+    (hasNames || timePairs.length + timeRanges.length > 0) && !header.map(normalizeText).some(isWeekLabel);
+  const date =
+    findDateColumn(sample, hasNames || timePairs.length > 0) ?? (isSingleWeek ? weekday : undefined);
   // Next to start and end columns, a shift column is a label even if it holds ranges such as "6-14".
   const timeColumns = timePairs.length > 0 ? timePairs.map(({ start }) => start) : timeRanges;
   const codeColumns = filterByMostValues(
@@ -169,11 +182,10 @@ export function detectListColumns(header: Row, body: Rows, parseDate: DateParser
   const unusedColumns = getColumnsByRole(sample, undefined, 'shift').filter(
     (column) => !usedColumns.includes(column),
   );
-  const isWeekdayName = (text: string): boolean => !!parseDate(text) && !parseDate(text)?.day;
   return {
     date,
     endDate: filterDateColumns(sample, getColumnsByRole(sample, 'end'))[0] ?? -1,
-    weekday: filterByMostValues(sample, getColumnsByRole(sample, 'date'), isWeekdayName)[0] ?? -1,
+    weekday: weekday ?? -1,
     person: findPersonColumns(sample, date, unusedColumns),
     timePairs,
     timeRanges,

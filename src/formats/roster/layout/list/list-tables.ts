@@ -19,7 +19,7 @@ import { detectListColumns, type ListColumns } from './list-columns';
 /** `bodyStart` is the 0-based index of the body's first row in the sheet. */
 export type ListTable = { columns: ListColumns; header: Row; body: Rows; bodyStart: number };
 
-const HEADER_SEARCH_ROW_COUNT = 60;
+export const HEADER_SEARCH_ROW_COUNT = 60;
 const MIN_GRID_ENTRIES = 5;
 
 /** Returns the first column of each side-by-side list. Such lists repeat their first header. */
@@ -84,13 +84,15 @@ function findHeaderlessTable(rows: Rows, parseDate: DateParser): ListTable[] {
   return columns ? [{ columns, header, body, bodyStart }] : [];
 }
 
+export const countHeaderRoles = (row: Row): number => new Set(row.map(classifyHeader).filter(Boolean)).size;
+
 /** Returns the indexes of the rows with at least two recognised headers, the row with the most first. */
 function findHeaderRows(rows: Rows, parseDate: DateParser): number[] {
   const isDayHeader = (row: Row): boolean =>
     row.filter((text) => parseDate(text) && !classifyHeader(text)).length >= 2;
   return rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map((row, index) => ({ row, index, roleCount: new Set(row.map(classifyHeader).filter(Boolean)).size }))
+    .map((row, index) => ({ row, index, roleCount: countHeaderRoles(row) }))
     .filter(({ row, roleCount }) => roleCount >= 2 && !isDayHeader(row))
     .sort((first, second) => second.roleCount - first.roleCount || first.index - second.index)
     .map(({ index }) => index);

@@ -62,6 +62,15 @@ const LISTS = {
     'Date,Start,Break start,Break end,End\n2027-04-12,09:00,12:30,13:15,17:00',
     ['2027-04-12 09:00-17:00 -45'],
   ],
+  'an "All Day" column before the times': [
+    'Date,Event,All Day,Start,End\n2027-04-12,Early,No,07:00,19:00',
+    ['2027-04-12 07:00-19:00 Early'],
+  ],
+  'control characters in a cell': ['Name,Date,Shift\nKim\0,2027-04-12,N', ['Kim 2027-04-12 [N]']],
+  'AM and PM columns': [
+    'Date,AM In,AM Out,PM In,PM Out\n2027-04-12,08:00,12:00,13:00,17:00',
+    ['2027-04-12 08:00-12:00', '2027-04-12 13:00-17:00'],
+  ],
   'only codes': ['Name,Date,Shift\nKim,2027-04-12,N', ['Kim 2027-04-12 [N]']],
   'a date only on the first row of its group': [
     dedent`

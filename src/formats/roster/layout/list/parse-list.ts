@@ -9,6 +9,7 @@ import {
   type Rows,
 } from '../../cells/sheet';
 import { classifyKeyword, isSummaryLabel } from '../../keywords/cell-keywords';
+import { getMatchRatio } from '../../scoring';
 import type { DateParser, PartialDate } from '../../values/parse-date';
 import { parseTitlePeriod } from '../../values/parse-title';
 import type { Layout, RawContent } from '../layout';
@@ -29,16 +30,37 @@ function fillDown(values: string[], contentsByRow: readonly RawContent[][]): str
   return values.map((value) => (current = value || current));
 }
 
+/** Converts weekday names to offsets in one week. The week starts on Monday unless the first row is a Sunday. */
+function readWeekdays(texts: readonly string[], parseDate: DateParser): (PartialDate | null)[] {
+  const startsOnSunday = parseDate(texts.find(Boolean) ?? '')?.weekdays?.[0] === 7;
+  return texts.map(
+    perKey((text: string) => {
+      const date = parseDate(text);
+      // "Do" is Thursday here, because Spanish abbreviates Sunday as "Dom".
+      const weekday = text.length > 1 ? date?.weekdays?.[0] : undefined;
+      return weekday
+        ? { text, weekdays: [weekday], dayOffset: startsOnSunday ? weekday % 7 : weekday - 1 }
+        : null;
+    }),
+  );
+}
+
 function readDates(
   { columns, body }: ListTable,
   texts: string[],
   parseDate: DateParser,
 ): (PartialDate | null)[] {
+  if (columns.date === columns.weekday) return readWeekdays(texts, parseDate);
   const includesStartTime = columns.timePairs[0]?.start === columns.date;
+  const distinctDates = [...new Set(texts)].map(parseDate).filter((date) => date?.day);
+  const hasDayNumbers = getMatchRatio(distinctDates, (date) => !date?.month) > 0.5;
   const getParserForWeekday = perKey((weekday: string) =>
     perKey((text: string) => {
       const date = parseDate(includesStartTime ? convertToDeviceZone(text) : text);
-      return date?.day ? { ...date, weekdays: date.weekdays ?? parseDate(weekday)?.weekdays } : null;
+      if (!date?.day) return null;
+      // Between "lun 18" and "mer 20", "mar 19" is a Tuesday and not a day in March.
+      if (hasDayNumbers && /^mar\W+\d+$|^\d+\W+mar$/i.test(text)) return { text, day: date.day };
+      return { ...date, weekdays: date.weekdays ?? parseDate(weekday)?.weekdays };
     }),
   );
   const weekdays = columns.weekday < 0 ? [] : getColumn(body, columns.weekday);

@@ -11,6 +11,8 @@ import { useAppSelector, useData } from '@/store/hooks';
 import { selectActiveEmployees } from '@/store/selectors';
 import { OtherLeave } from './other-leave';
 
+const MAX_SHORT_NAME_LENGTH = 8;
+
 type Props = { year: number; onChoose: (employeeId: string) => void };
 
 export function TeamBalances({ year, onChoose }: Props): ReactNode {
@@ -21,6 +23,8 @@ export function TeamBalances({ year, onChoose }: Props): ReactNode {
     (first, second) => Number(second.isSelf) - Number(first.isSelf),
   );
 
+  const hasLongName = people.some(({ name }) => name.length > MAX_SHORT_NAME_LENGTH);
+
   return (
     <>
       <Text variant="label" role="heading" aria-level={2}>
@@ -28,7 +32,7 @@ export function TeamBalances({ year, onChoose }: Props): ReactNode {
       </Text>
       <FirstFew items={people} limit={12}>
         {(shown) => (
-          <SideBySide minWidth={72}>
+          <SideBySide minWidth={hasLongName ? 120 : 72}>
             {shown.map((employee) => {
               const { remaining } = vacationBalance(data, employee, year);
               return (

@@ -12,7 +12,7 @@ export type CalendarLink = { calendar: WritableCalendar; days: LinkedDays };
 type Entry = { eventId?: string; stamp?: string };
 
 /** By shift id. */
-export type MonthEntries = ReadonlyMap<string, Entry>;
+type MonthEntries = ReadonlyMap<string, Entry>;
 
 /** This phone's own list of the events that it made. It lies outside the document, so outside backups and undo. */
 export type EventLedger = {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/design-system/empty-state';
 import { figuresPer, hoursByTemplate } from '@/models/figures/breakdowns';
 import type { PeriodFigures } from '@/models/figures/period-figures';
-import { workloads } from '@/models/figures/workload';
+import { computeWorkloads } from '@/models/figures/workload';
 import { estimatePay } from '@/models/pay/estimate-pay';
 import { hasRate } from '@/models/pay/pay-terms';
 import type { PlannerData } from '@/models/planner-data';
@@ -21,7 +21,7 @@ import { WorkloadCard } from './workload-card';
 export type StatsSubject = { data: PlannerData; unit: StatsUnit; figures: PeriodFigures };
 
 function Balance({ data, figures }: Omit<StatsSubject, 'unit'>): ReactNode {
-  const team = workloads(data, figures);
+  const team = computeWorkloads(data, figures);
   if (!team.some(({ counted }) => counted)) return null;
   if (figures.employees.length === 1)
     return team[0] && <TimeAccountCard account={team[0]} period={figures.range} />;

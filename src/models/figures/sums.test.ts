@@ -10,11 +10,11 @@ import { sumBy } from '../lists';
 async function loadFigures() {
   vi.resetModules();
   const { periodFigures } = await import('./period-figures');
-  const { workloads } = await import('./workload');
+  const { computeWorkloads } = await import('./workload');
   const { estimatePay } = await import('../pay/estimate-pay');
   return (data, range) => {
     const figures = periodFigures(data, range, data.employees);
-    const team = workloads(data, figures);
+    const team = computeWorkloads(data, figures);
     const { lines } = estimatePay(figures, data.holidays).total;
     return Object.fromEntries([
       ...Object.entries(figures.total),

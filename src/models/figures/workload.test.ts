@@ -13,7 +13,7 @@ import {
 } from '../../../test/builders';
 import { datesIn, monthRange } from '../dates/date-range';
 import { periodFigures } from './period-figures';
-import { workloads } from './workload';
+import { computeWorkloads } from './workload';
 
 const WEEK = { from: '2026-09-07', to: '2026-09-13' };
 const SEPTEMBER = monthRange('2026-09');
@@ -22,7 +22,7 @@ const TEAM = { employees: [ME, DANA], settings: { teamMode: true } };
 
 function workloadsOf(fields, range) {
   const data = someData(fields);
-  return workloads(data, periodFigures(data, range, data.employees));
+  return computeWorkloads(data, periodFigures(data, range, data.employees));
 }
 
 const targetHours = (fields, range, id = ME.id) =>

@@ -46,7 +46,7 @@ export async function prepareExport(
     case SHIFT_FILE_EXTENSION: {
       const employee = soleEmployee(roster);
       if (!employee) throw new Error('A shift file holds exactly one person');
-      const { text } = writeShiftFile(roster.data, employee, roster.range, { withNotes });
+      const text = writeShiftFile(roster.data, employee, roster.range, { withNotes });
       return textFile(SHIFT_FILE_MIME_TYPE, text);
     }
   }

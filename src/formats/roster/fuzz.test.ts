@@ -17,7 +17,7 @@ const csvTexts = readdirSync('test/fixtures/rosters', { recursive: true })
   .sort()
   .map((name) => String(loadFixture(name)));
 const calendarText = String(loadFixture('work.ics'));
-const shiftFileText = writeShiftFile(septemberTeam(), ME, SEPTEMBER, { withNotes: true }).text;
+const shiftFileText = writeShiftFile(septemberTeam(), ME, SEPTEMBER, { withNotes: true });
 const workbookParts = unzipSync(loadFixture('grid-am-pm.xlsx'));
 
 // prettier-ignore

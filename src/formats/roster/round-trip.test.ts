@@ -95,7 +95,7 @@ describe('shift file', () => {
     .map(aShift);
 
   async function sendAndImport(data) {
-    const { text } = writeShiftFile(data, ME, RANGE, { withNotes: true });
+    const text = writeShiftFile(data, ME, RANGE, { withNotes: true });
     return (await importFile(buildEmptyPlanner(false), text)).data;
   }
 

@@ -77,11 +77,19 @@ function overlapsExistingShift(data: PlannerData, added: readonly Shift[], { fro
   );
 }
 
-/** Detects a revision of an imported roster that turns a work day into a rest day, or the reverse. */
-function swapsWorkAndRest(merged: ChangeSet, unmatched: readonly Shift[]): boolean {
+/**
+ * Detects a revision of an imported roster that has no overlap. It repeats some existing shifts, and on another day it
+ * swaps work and rest, or one of its own templates for another.
+ */
+function isRevision(incoming: readonly Shift[], merged: ChangeSet, unmatched: readonly Shift[]): boolean {
   if (!merged.skipped) return false;
-  const dayKeys = new Set(unmatched.map(({ employeeId, date, isRest }) => employeeId + date + isRest));
-  return merged.add.some(({ employeeId, date, isRest }) => dayKeys.has(employeeId + date + !isRest));
+  const templateIds = new Set(incoming.map(({ templateId }) => templateId).filter(Boolean));
+  const unmatchedByDay = groupBy(unmatched, ({ employeeId, date }) => employeeId + date);
+  return merged.add.some(({ employeeId, date, isRest }) =>
+    unmatchedByDay
+      .get(employeeId + date)
+      ?.some((existing) => existing.isRest !== isRest || templateIds.has(existing.templateId)),
+  );
 }
 
 /** Without `selectedMode`, it replaces if merging would cause a conflict, as a corrected roster does. */
@@ -96,7 +104,8 @@ export function planShiftChanges(
   const merged = mergeShifts(existing, shifts);
   const replaced = existing.length > 0 ? replaceShifts(existing, shifts) : merged;
   const hasMergeConflict =
-    (!!range && overlapsExistingShift(data, merged.add, range)) || swapsWorkAndRest(merged, replaced.remove);
+    (!!range && overlapsExistingShift(data, merged.add, range)) ||
+    isRevision(shifts, merged, replaced.remove);
   const mode = selectedMode ?? (hasMergeConflict && existing.length > 0 ? 'replace' : 'merge');
   return {
     mode,

@@ -64,6 +64,16 @@ describe('import modes', () => {
     expect((await importFile(data, revision)).mode).toBe('replace');
   });
 
+  it('defaults to replace if a revision changes a day from one of its templates to another', async () => {
+    const unchangedRow = 'Me,2027-04-12,06:00,14:00,Morning';
+    const { data } = await importFile(
+      someData(),
+      buildList(unchangedRow, 'Me,2027-04-13,06:00,14:00,Morning'),
+    );
+    const revision = buildList(unchangedRow, 'Me,2027-04-13,14:00,22:00,Afternoon');
+    expect((await importFile(data, revision)).mode).toBe('replace');
+  });
+
   it('defaults to merge if an unrelated roster has a rest day on a work day', async () => {
     const { data } = await importFile(someData(), FILE);
     const secondJob = buildList('Me,2027-04-12,OFF,OFF', 'Me,2027-04-13,18:00,22:00');

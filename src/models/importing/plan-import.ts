@@ -73,7 +73,9 @@ export function planImport(
   const shifts = records.shifts.filter(isImported);
   const usedTemplateIds = new Set(shifts.map(({ templateId }) => templateId));
   const incoming = { shifts, range: roster.range, employeeIds: new Set(employeeIdByName.values()) };
-  const shiftPlan = planShiftChanges(data, incoming, choices.mode);
+  // A shift file with a range and no shifts is sent only to clear those dates.
+  const mode = choices.mode ?? (roster.entries.length === 0 ? 'replace' : undefined);
+  const shiftPlan = planShiftChanges(data, incoming, mode);
   return {
     ...shiftPlan,
     isTeamImport: data.settings.teamMode,

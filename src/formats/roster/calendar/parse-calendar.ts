@@ -14,6 +14,9 @@ import { createZoneLookup } from './time-zones';
 
 type ComponentText = { lineNumber: number; text: string };
 
+/** A rule without occurrences is slow to evaluate, so it counts as this many towards the recurrence limit. */
+const INVALID_RULE_COST = 100;
+
 /** Components are parsed separately, so that an invalid one has a line number and does not affect the others. */
 function splitComponents(text: string, name: string): ComponentText[] {
   const markers = [...text.matchAll(new RegExp(`^(BEGIN|END):${name}`, 'gim'))];
@@ -78,13 +81,14 @@ export async function parseCalendar(
       .get(event.properties.uid)
       ?.flatMap(({ recurrenceId }) => recurrenceId ?? []);
     const starts = getOccurrences(event, overridden ?? [], todayWallTime);
+    if (event.rrule || event.rdates.length > 0)
+      recurrenceCount += starts.ok ? starts.value.length : INVALID_RULE_COST;
+    if (recurrenceCount > IMPORT_LIMITS.recurrences) return fail({ code: 'recurrences' });
     if (!starts.ok) {
       skipped.push(toSkippedEntry(component, starts.error));
       continue;
     }
     if (hasUnboundedRule(event)) skipped.push(toSkippedEntry(component, 'unboundedRecurrence'));
-    if (starts.value.length > 1) recurrenceCount += starts.value.length;
-    if (recurrenceCount > IMPORT_LIMITS.recurrences) return fail({ code: 'recurrences' });
     for (const start of starts.value) entries.push(createEntry(event, start, component.lineNumber));
   }
   return succeed({ entries, dates: entries.map(({ date }) => date), skipped, title: {} });

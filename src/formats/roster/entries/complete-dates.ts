@@ -27,12 +27,20 @@ export type CompletedDates = { dates: DateOrError[]; question?: Questions['perio
 type CompletionContext = { title: TitlePeriod; today: IsoDate; answer: IsoDate | undefined };
 
 const MAX_CHOICES = 36;
+const MAX_SAMPLE_SIZE = 400;
 const MIN_MONTH_LENGTH = 28;
 
 function findMissingUnit(dates: readonly PartialDate[]): MissingUnit | undefined {
   if (getMatchRatio(dates, ({ day }) => !day) > 0.5) return 'week';
   if (getMatchRatio(dates, ({ month }) => !month) > 0.5) return 'month';
   return dates.some(({ month, year }) => month && !year) ? 'year' : undefined;
+}
+
+/** Each candidate period is applied to every date, so the candidates are compared on the first distinct dates only. */
+function sampleDates(dates: readonly PartialDate[]): PartialDate[] {
+  const sample = new Map<string, PartialDate>();
+  for (const date of dates) if (sample.size < MAX_SAMPLE_SIZE) sample.set(JSON.stringify(date), date);
+  return [...sample.values()];
 }
 
 const isTitleDate = (title: TitlePeriod, date: IsoDate): boolean =>
@@ -93,7 +101,7 @@ export function completeDates(dates: readonly PartialDate[], context: Completion
 
   const fullDate = dates.find(({ year }) => year);
   const title = fullDate ? { year: fullDate.year, month: fullDate.month } : context.title;
-  const candidates = getPeriodCandidates(dates, missingUnit, title, today);
+  const candidates = getPeriodCandidates(sampleDates(dates), missingUnit, title, today);
   const titleMatches = candidates.filter((candidate) => matchesTitle(candidate, title, missingUnit));
   const suggested = findMaxBy(
     titleMatches.length > 0 ? titleMatches : candidates,
@@ -101,7 +109,7 @@ export function completeDates(dates: readonly PartialDate[], context: Completion
   );
   if (!suggested) return { dates: dates.map(() => 'invalidDate') };
   if (titleMatches.length === 1 && isTitleConclusive(suggested, dates, title, missingUnit))
-    return { dates: suggested.dates };
+    return { dates: applyPeriod(dates, suggested.start, missingUnit) };
 
   const selected = candidates.find(({ start }) => start === answer) ?? suggested;
   const choices = [...candidates]
@@ -111,5 +119,8 @@ export function completeDates(dates: readonly PartialDate[], context: Completion
     .slice(0, MAX_CHOICES)
     .sort((first, second) => compareCodes(first.start, second.start))
     .map(({ start, range }) => ({ value: start, preview: range }));
-  return { dates: selected.dates, question: { choices, value: selected.start } };
+  return {
+    dates: applyPeriod(dates, selected.start, missingUnit),
+    question: { choices, value: selected.start },
+  };
 }

@@ -8,8 +8,17 @@ import { parseList } from './list/parse-list';
 import { appendSectionDates, mergeHeaderRows } from './list/rewrite-list';
 import { splitCombinedRows } from './split-rows';
 
-/** Returns `undefined` if the sheet is neither a list nor a grid. */
+const LARGE_SHEET_ROW_COUNT = 10_000;
+const SAMPLE_ROW_COUNT = 500;
+
+/** Returns `undefined` if the sheet is neither a list nor a grid. A large sheet is rejected from its first rows. */
 export function detectLayout(sheet: Sheet, fileName: string): Layout | undefined {
+  const sample = { ...sheet, rows: sheet.rows.slice(0, SAMPLE_ROW_COUNT) };
+  if (sheet.rows.length > LARGE_SHEET_ROW_COUNT && !parseSheet(sample, fileName)) return undefined;
+  return parseSheet(sheet, fileName);
+}
+
+function parseSheet(sheet: Sheet, fileName: string): Layout | undefined {
   const parseDate = perKey(parsePartialDate);
   const fallbackTitles = [sheet.name, fileName];
   const { rows: splitRows, rowNumbers } = splitCombinedRows(sheet.rows, parseDate);

@@ -23,11 +23,14 @@ const SCORE_BY_FORMAT: Record<HeaderFormat, number> = {
 export const getFirstDayColumn = (headers: readonly DayHeader[]): number =>
   headers.reduce((min, { days }) => Math.min(min, days[0]?.column ?? 0), Infinity);
 
-/** Ranks by format and then by length. Two dates alone may be the "from" and "to" of a title. */
+/** Ranks by format, then by consecutive days, then by length. Two dates alone may be the "from" and "to" of a title. */
 export function scoreHeader(header: DayHeader): number {
   const format = header.format !== 'weekdays' && hasWeekdays(header) ? 'dates' : header.format;
   const lengthScore = Math.min(header.days.length, 28) / 100;
-  return header.days.length > 2 ? SCORE_BY_FORMAT[format] + lengthScore : lengthScore;
+  if (header.days.length <= 2) return lengthScore;
+  // Stacked weeks also form columns of dates, but those are seven days apart.
+  const isConsecutive = getMatchRatio(getDayGaps(header.days), (gap) => gap === 1) > 0.5;
+  return SCORE_BY_FORMAT[format] + (isConsecutive ? 0.5 : 0) + lengthScore;
 }
 
 function hasMostlyDays({ days }: DayHeader, cells: Row): boolean {

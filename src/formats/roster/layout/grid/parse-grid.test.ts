@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { datesIn, weeksIn } from '@/models/dates/date-range';
 import { readRoster, dedent } from '../../../../../test/importing';
 
 const listDays = (from, to) => Array.from({ length: to - from + 1 }, (_, offset) => from + offset).join();
@@ -157,6 +158,12 @@ describe('grid layout', () => {
   it('reports the sheet’s row number after splitting a header row', async () => {
     const text = 'Name,Mon In,Mon Out,Tue In,Tue Out,Wed In,Wed Out\nKim,09:00,25:00,09:00,17:00';
     expect((await readRoster(text)).skipped).toEqual(['2 invalidTimes']);
+  });
+
+  it('reads more stacked weeks than a week has days', async () => {
+    const weeks = weeksIn({ from: '2027-01-04', to: '2027-03-28' }, 1);
+    const text = weeks.map((week) => `Name,${datesIn(week)}\nKim,N,N,N,N,N,N,N`).join('\n');
+    expect((await readRoster(text)).lines).toEqual(weeks.flatMap(datesIn).map((date) => `Kim ${date} [N]`));
   });
 
   it('does not read legend rows as people', async () => {

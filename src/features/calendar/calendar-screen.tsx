@@ -80,6 +80,7 @@ export default function CalendarScreen(): ReactNode {
           <StarterTemplates
             moreActions={[
               { label: t('calendar.chooseRotation'), onPress: () => router.push('/patterns/presets') },
+              { label: t('team.importRoster'), onPress: () => router.push('/import') },
             ]}
           />
         )}

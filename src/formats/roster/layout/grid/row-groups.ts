@@ -9,7 +9,7 @@ import { hasTimeRange } from '../../values/parse-shift-cell';
 import { isDetailRole, isNumeric } from './day-cells';
 import type { Grid, GridBlock } from './grid-blocks';
 
-export type GridRow = {
+type GridRow = {
   index: number;
   name: string;
   /** Set for a row that is labelled "Start", "End", "Break", "Hours" or "Note". */
@@ -125,7 +125,7 @@ function groupBlockRows(grid: Grid, block: GridBlock, nameColumns: readonly numb
   return detachUnnamedRows(groups);
 }
 
-/** Groups the body rows by person, without empty rows, totals and legend rows. */
+/** Groups the body rows by person, without totals and legend rows. */
 export function getRowGroups(grid: Grid, blocks: readonly GridBlock[]): RowGroup[] {
   const nameColumns = findNameColumns(grid, blocks);
   const groups = blocks

@@ -117,7 +117,7 @@ describe.each([
 test('a language change translates the pending reminders', async () => {
   const phone = await startWithShifts([NIGHT_SHIFT]);
   await phone.dispatch(settingsChanged({ language: 'de' }));
-  expect(phone.reminders.getScheduled()[0].body).toContain('+1 Tag');
+  expect(phone.reminders.getScheduled()[0].body).toMatch(/\+1\sTag/);
 });
 
 test('deleting all data cancels the reminders', async () => {

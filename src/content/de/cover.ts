@@ -7,5 +7,4 @@ export default {
   takeFrom: 'Zahlen vom {{week}} übernehmen',
   more: '{{name}}: jeden Tag eine Person mehr',
   fewer: '{{name}}: jeden Tag eine Person weniger',
-  saved: 'Bedarf gespeichert',
 } satisfies Catalogue['cover'];

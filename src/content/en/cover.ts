@@ -5,5 +5,4 @@ export default {
   takeFrom: 'Use the numbers of {{week}}',
   more: '{{name}}: one more every day',
   fewer: '{{name}}: one fewer every day',
-  saved: 'Cover saved',
 } as const;

@@ -7,5 +7,4 @@ export default {
   takeFrom: 'Usar las cifras del {{week}}',
   more: '{{name}}: uno más cada día',
   fewer: '{{name}}: uno menos cada día',
-  saved: 'Dotación guardada',
 } satisfies Catalogue['cover'];

@@ -7,5 +7,4 @@ export default {
   takeFrom: 'Reprendre les chiffres du {{week}}',
   more: '{{name}} : un de plus chaque jour',
   fewer: '{{name}} : un de moins chaque jour',
-  saved: 'Effectif enregistré',
 } satisfies Catalogue['cover'];

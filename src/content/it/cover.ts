@@ -7,5 +7,4 @@ export default {
   takeFrom: 'Usa i numeri del {{week}}',
   more: '{{name}}: uno in più ogni giorno',
   fewer: '{{name}}: uno in meno ogni giorno',
-  saved: 'Organico salvato',
 } satisfies Catalogue['cover'];

@@ -3,11 +3,11 @@ import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import { useState, type ReactNode } from 'react';
 import { PushedScreen } from '@/components/screen';
 import { StarterTemplates } from '@/components/starter-templates';
-import { useCommit } from '@/components/use-commit';
 import { useLeaveGuard } from '@/components/use-leave-guard';
 import { useWording } from '@/components/use-wording';
 import { Button } from '@/design-system/button';
 import { Footnote } from '@/design-system/card';
+import { feelSuccess } from '@/design-system/haptics';
 import {
   COVER_RULE,
   createCoverForm,
@@ -19,14 +19,14 @@ import { isIsoDate, yearOf } from '@/models/dates/iso-date';
 import { accepts } from '@/models/employees/typed-number';
 import type { ShiftTemplate } from '@/models/templates/template-schema';
 import { templatesSaved } from '@/store/data-events';
-import { useData, useToday } from '@/store/hooks';
+import { useAppStore, useData, useToday } from '@/store/hooks';
 import { CoverCard } from './cover-card';
 
 export default function CoverScreen(): ReactNode {
   const { t, format } = useWording();
   const data = useData();
   const today = useToday();
-  const commit = useCommit();
+  const store = useAppStore();
   const { date } = useLocalSearchParams();
   const [edited, setEdited] = useState<Record<string, CoverForm>>({});
   const templates = data.templates.filter(({ isRest }) => !isRest);
@@ -41,7 +41,10 @@ export default function CoverScreen(): ReactNode {
   function saveCover(): void {
     leave();
     const saved = changed.map((template) => ({ ...template, cover: getForm(template).map(COVER_RULE.read) }));
-    if (saved.length > 0) commit(templatesSaved(saved), t('cover.saved'));
+    if (saved.length === 0) return;
+    // No toast: its Undo button would cover the team grid's Fill button, which is the next step.
+    store.dispatch(templatesSaved(saved));
+    feelSuccess();
   }
 
   if (templates.length === 0) {

@@ -29,7 +29,7 @@ const MAX_OPERATION_BUDGET = 150_000_000;
 /** Superlinear in the horizon, because a longer one needs both larger graphs and more iterations. */
 function getDefaultBudget({ shortfalls, employees }: FillInput): number {
   const openDayCount = new Set(shortfalls.map(({ date }) => date)).size;
-  return OPERATIONS_PER_EMPLOYEE_WEEK * employees.length * Math.max(1, openDayCount / 7) ** 1.75;
+  return OPERATIONS_PER_EMPLOYEE_WEEK * employees.length * Math.max(1, openDayCount / 7) ** 1.5;
 }
 
 /** A lazy search that fills the open shifts in `range`. It is deterministic for the same data and request. */

@@ -73,10 +73,10 @@ export function* roundRelaxation(pools: ColumnPool[], master: MasterProblem, con
     const iterationStart = context.operationCount;
     yield* runIteration(pools, master, penalty, context);
     if (pools.every((pool) => getMaxWeightColumn(pool).weight >= INTEGRAL_WEIGHT)) return;
-    if (getRemainingOperations(context, phaseStart, MAX_ROUNDING_BUDGET) <= 0) return;
+    const iterationOperations = context.operationCount - iterationStart;
+    if (getRemainingOperations(context, phaseStart, MAX_ROUNDING_BUDGET) < iterationOperations) return;
     const remainingIterations =
-      getRemainingOperations(context, phaseStart, ROUNDING_BUDGET) /
-      (context.operationCount - iterationStart);
+      getRemainingOperations(context, phaseStart, ROUNDING_BUDGET) / iterationOperations;
     const requiredGrowth = (typical / penalty) ** (1 / Math.max(1, remainingIterations));
     penalty *= penalty < typical ? Math.max(minGrowth, requiredGrowth) : finalGrowth;
   }

@@ -8,7 +8,7 @@ import { getRosterCost, type Problem, type Roster, type Schedule } from './probl
 import { shuffleItems, type SearchContext, type Steps } from './search-context';
 
 /** If construction takes more of the budget than this, column generation would get too few iterations. */
-const LOCAL_SEARCH_THRESHOLD = 0.17;
+const LOCAL_SEARCH_THRESHOLD = 0.2;
 
 /** After a stop request, this many operations round the current fractional solution. */
 const FINISHING_OPERATIONS = 8_000_000;
@@ -17,7 +17,8 @@ const MIN_NEIGHBOURHOOD_SIZE = 4;
 const MAX_NOISE = 200;
 const OVERHEAD_OPERATIONS_PER_ASSIGNMENT = 30;
 
-type Incumbent = { roster: Roster };
+/** `candidate` is the roster under local search, which may already be the better one when the budget ends. */
+type Incumbent = { roster: Roster; candidate?: Roster };
 
 const createPools = (pricers: Pricer[], roster: Roster): ColumnPool[] =>
   roster.map((schedule, index) => createColumnPool(pricers[index]!, schedule));
@@ -71,11 +72,9 @@ function* improveIncumbent(
     );
 
     const roster = pools.map((pool) => getMaxWeightColumn(pool).schedule);
-    const incumbentCost = getRosterCost(problem, incumbent.roster);
-    // Accepted before the local search too, because the budget may end during it.
-    if (getRosterCost(problem, roster) <= incumbentCost) incumbent.roster = roster;
+    incumbent.candidate = roster;
     yield* runLocalSearch(problem, pricers, roster);
-    const improvement = incumbentCost - getRosterCost(problem, roster);
+    const improvement = getRosterCost(problem, incumbent.roster) - getRosterCost(problem, roster);
     if (improvement >= 0) incumbent.roster = roster;
     isStagnant = Math.abs(improvement) < 1 / SCALE;
 
@@ -92,7 +91,7 @@ export function* solveProblem(problem: Problem, context: SearchContext): Steps<R
   if (problem.employees.length === 0) return [];
   const initial = yield* constructRoster(problem, context);
   if (!initial) return undefined;
-  const incumbent = { roster: initial.roster };
+  const incumbent: Incumbent = { roster: initial.roster };
   const improvement = improveIncumbent(problem, initial.pricers, incumbent, context);
   while (context.operationCount < context.operationBudget) {
     if (context.isStopRequested)
@@ -103,5 +102,6 @@ export function* solveProblem(problem: Problem, context: SearchContext): Steps<R
     improvement.next();
     yield;
   }
-  return incumbent.roster;
+  const { roster, candidate = roster } = incumbent;
+  return getRosterCost(problem, candidate) < getRosterCost(problem, roster) ? candidate : roster;
 }

@@ -8,7 +8,7 @@ import { isInHours, RULE_NAMES, WEEKEND_WINDOW, type RuleName } from '@/models/w
 import type { WorkLimits } from '@/models/working-time/work-limits-schema';
 
 /** 11 h, 6 days, 2 in 4, no limit */
-export function describeLimit({ t, format }: Wording, rule: RuleName, limit: number | null): string {
+function describeLimit({ t, format }: Wording, rule: RuleName, limit: number | null): string {
   if (limit === null) return t('workingTime.off');
   if (isInHours(rule)) return format.hours(hoursToMinutes(limit));
   return rule === 'maxWeekends'

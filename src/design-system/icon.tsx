@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View, type TextStyle } from 'react-native';
 import { themedStyles, useColors } from './theme';
 import { ICON_FONT, size as sizes, type ColorRole } from './tokens';
 
@@ -15,6 +15,10 @@ type Props = {
   ink?: string;
 };
 
+export function createIconTextStyle(size: number): TextStyle {
+  return { fontFamily: ICON_FONT, fontSize: size, lineHeight: size, includeFontPadding: false };
+}
+
 export function Icon({ glyph, size = sizes.icon, color = 'text', ink }: Props): ReactNode {
   const colors = useColors();
   const iconColor = ink ?? colors[color];
@@ -23,11 +27,7 @@ export function Icon({ glyph, size = sizes.icon, color = 'text', ink }: Props): 
     return <SvgIcon size={size} color={iconColor} strokeWidth={1.9} />;
   }
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[fontStyles.icon, { color: iconColor, fontSize: size, lineHeight: size }]}
-    >
+    <Text aria-hidden allowFontScaling={false} style={[createIconTextStyle(size), { color: iconColor }]}>
       {glyph}
     </Text>
   );
@@ -45,8 +45,6 @@ export function IconTile({
     </View>
   );
 }
-
-const fontStyles = StyleSheet.create({ icon: { fontFamily: ICON_FONT, includeFontPadding: false } });
 
 const useStyles = themedStyles((colors) => ({
   tile: {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { badgeColors } from '@/design-system/badge-colors';
-import { Icon } from '@/design-system/icon';
+import { createIconTextStyle } from '@/design-system/icon';
 import { typeStyle } from '@/design-system/text';
 import { themedStyles, useScheme } from '@/design-system/theme';
 import { COLORS, space, TYPE, type ColorRole } from '@/design-system/tokens';
+import { perKey } from '@/models/lists';
 import { GLYPHS } from '../glyphs';
 import type { Badge } from './day-badges';
 
@@ -17,6 +18,11 @@ const INKS: Record<Badge['kind'], ColorRole> = {
 };
 
 const FADED_ALPHA = '4D';
+
+// A month has over 100 badges in a few colours, so they share one style object per colour.
+const getColorStyles = perKey((color: string) =>
+  StyleSheet.create({ text: { color }, background: { backgroundColor: color } }),
+);
 
 type BadgeProps = {
   badge: Omit<Badge, 'spoken'>;
@@ -37,12 +43,21 @@ export function BadgeView({
   const scheme = useScheme();
   const own = kind === 'work' && colorHex ? badgeColors(colorHex, scheme) : undefined;
   const ink = faded ? COLORS[scheme].tertiary : (own?.ink ?? COLORS[scheme][INKS[kind]]);
-  const fill = own && { backgroundColor: faded ? own.fill + FADED_ALPHA : own.fill };
+  const textColorStyle = getColorStyles(ink).text;
+  const backgroundStyle = own && getColorStyles(faded ? own.fill + FADED_ALPHA : own.fill).background;
   const isCrowded = shape === 'line' && text.length > 3;
   const isTime = kind === 'work' || kind === 'displaced';
   return (
-    <View style={[styles[shape], styles[kind], fill, overlaps && styles.overlapping, style]}>
-      {!(isCrowded && isTime) && <Icon glyph={GLYPHS[icon]} size={shape === 'line' ? 11 : 17} ink={ink} />}
+    <View style={[styles[shape], styles[kind], backgroundStyle, overlaps && styles.overlapping, style]}>
+      {!(isCrowded && isTime) && (
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          style={[shape === 'line' ? styles.smallGlyph : styles.glyph, textColorStyle]}
+        >
+          {GLYPHS[icon]}
+        </Text>
+      )}
       {shape !== 'icon' && text !== '' && !(isCrowded && !isTime) && (
         <Text
           numberOfLines={1}
@@ -51,7 +66,7 @@ export function BadgeView({
             styles.text,
             text.length > 5 && styles.longText,
             kind === 'displaced' && styles.struck,
-            { color: ink },
+            textColorStyle,
           ]}
         >
           {text}
@@ -103,6 +118,8 @@ const useStyles = themedStyles((colors) => ({
   approved: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.accent },
   pending: { borderWidth: 1, borderStyle: 'dotted', borderColor: colors.warning },
   overlapping: { borderWidth: 2, borderColor: colors.danger },
+  glyph: createIconTextStyle(17),
+  smallGlyph: createIconTextStyle(11),
   text: { ...typeStyle('cell'), maxWidth: '100%', textAlign: 'center', color: colors.tertiary },
   longText: { fontSize: 10, letterSpacing: -0.2 },
   struck: { textDecorationLine: 'line-through' },

@@ -1,5 +1,6 @@
 import { useNavigationState, useRoute } from 'expo-router/react-navigation';
-import { Activity, type FunctionComponent, type ReactNode } from 'react';
+import { Activity, useDeferredValue, type FunctionComponent, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 export type TabComponent = FunctionComponent & { preload?: () => Promise<unknown> };
 
@@ -8,12 +9,18 @@ export function createTab(Screen: TabComponent): TabComponent {
   function Tab(): ReactNode {
     const { key } = useRoute();
     const isActive = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+    // Cleaning up this tab's effects must not delay the first frame of the next tab.
+    const wasActive = useDeferredValue(isActive);
     return (
-      <Activity mode={isActive ? 'visible' : 'hidden'}>
-        <Screen />
-      </Activity>
+      <View style={isActive ? styles.active : styles.inactive}>
+        <Activity mode={isActive || wasActive ? 'visible' : 'hidden'}>
+          <Screen />
+        </Activity>
+      </View>
     );
   }
 
   return Object.assign(Tab, { preload: Screen.preload });
 }
+
+const styles = StyleSheet.create({ active: { flex: 1 }, inactive: { display: 'none' } });

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { TabComponent } from './create-tab';
 import { TabBar } from './tab-bar';
 
-const PRELOAD_DELAY_MS = 300;
+const PRELOAD_DELAY_MS = 500;
 
 /** Loads the code of `deferredTabs` after the first screen has painted. */
 export function TabsLayout({ deferredTabs }: { deferredTabs: TabComponent[] }): ReactNode {

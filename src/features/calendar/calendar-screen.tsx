@@ -13,6 +13,7 @@ import { useAddressState } from '@/components/use-address-state';
 import { IconButton } from '@/design-system/button';
 import { Column, Inline } from '@/design-system/layout';
 import { Segmented } from '@/design-system/segmented';
+import { useStableHandler } from '@/design-system/use-stable-handler';
 import { isIsoDate, type IsoDate } from '@/models/dates/iso-date';
 import { findById } from '@/models/lists';
 import { isBlank } from '@/models/planner-data';
@@ -47,6 +48,7 @@ export default function CalendarScreen(): ReactNode {
   const view = isPainting ? 'month' : (CALENDAR_VIEWS.find((name) => name === address.view) ?? 'month');
   const hasTemplates = data.templates.length > 0;
   const addShift = (day: IsoDate): void => void dispatch(shiftEditorOpened({ date: day, employeeId }));
+  const addShiftOnSelectedDate = useStableHandler(() => addShift(date));
   const chooseEmployee = (id?: string): void => void dispatch(calendarEmployeeChosen(id));
   useAndroidBack(
     isPainting ? painting.stop : view === 'month' ? undefined : () => setAddress({ view: 'month' }),
@@ -68,7 +70,7 @@ export default function CalendarScreen(): ReactNode {
         kind="primary"
         label={t('calendar.addShift')}
         testID="add-shift"
-        onPress={() => addShift(date)}
+        onPress={addShiftOnSelectedDate}
       />
     </>
   );

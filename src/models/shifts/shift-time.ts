@@ -35,8 +35,7 @@ export function intervalOf(shift: DatedTimes): Interval {
   return { from, to: from + spanMinutes(shift) };
 }
 
-export const endDateOf = (shift: DatedTimes): IsoDate =>
-  endsNextDay(shift) ? addDays(shift.date, 1) : shift.date;
+const endDateOf = (shift: DatedTimes): IsoDate => (endsNextDay(shift) ? addDays(shift.date, 1) : shift.date);
 
 /** When it really starts and ends in the device's time zone. */
 export function instantsOf(shift: DatedTimes): { start: Date; end: Date } {

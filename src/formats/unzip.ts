@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import { unzipSync, type Unzipped } from 'fflate';
+import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 import { sumBy } from '@/models/lists';
 import { fail, succeed, type Result } from '@/models/result';
 import type { ReportProgress } from './progress';
@@ -7,7 +7,8 @@ import type { ReportProgress } from './progress';
 type Selection = { wanted: (name: string) => boolean; limitBytes: number };
 type Outcome = Result<Unzipped, 'damaged' | 'tooLarge'>;
 
-const DIRECTORY_RECORD = { signature: 0x02014b50, crcAt: 16, nameLengthAt: 28, nameAt: 46 };
+const DIRECTORY_RECORD = { signature: 0x02014b50, flagsAt: 8, crcAt: 16, nameLengthAt: 28, nameAt: 46 };
+const UTF8_NAME_FLAG = 0x800;
 const CHECKED_PER_STEP = 128 * 1024;
 
 export const isZip = (bytes: Uint8Array): boolean =>
@@ -16,12 +17,15 @@ export const isZip = (bytes: Uint8Array): boolean =>
 /** fflate neither checks nor reports the CRCs, so they are read from the zip's directory. */
 function recordedCrcs(zip: Uint8Array, names: ReadonlySet<string>): Map<string, number> {
   const view = new DataView(zip.buffer, zip.byteOffset, zip.byteLength);
-  const { signature, crcAt, nameLengthAt, nameAt } = DIRECTORY_RECORD;
+  const { signature, flagsAt, crcAt, nameLengthAt, nameAt } = DIRECTORY_RECORD;
   const crcs = new Map<string, number>();
   for (let at = zip.length - nameAt; at >= 0 && crcs.size < names.size; at--) {
     if (view.getUint32(at, true) !== signature) continue;
-    const name = new TextDecoder().decode(
+    // `unzipSync` decodes a name without the UTF-8 flag as Latin-1, and `names` comes from it.
+    const isLatin1 = (view.getUint16(at + flagsAt, true) & UTF8_NAME_FLAG) === 0;
+    const name = strFromU8(
       zip.subarray(at + nameAt, at + nameAt + view.getUint16(at + nameLengthAt, true)),
+      isLatin1,
     );
     if (names.has(name)) crcs.set(name, view.getInt32(at + crcAt, true));
   }

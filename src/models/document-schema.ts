@@ -21,7 +21,7 @@ export const documentSchema = v.object({
   timeOff: v.array(timeOffSchema),
   holidays: v.array(holidaySchema),
   notes: v.array(noteSchema),
-  rotations: v.optional(v.array(rotationSchema), []),
+  rotations: v.nullish(v.array(rotationSchema), []),
 });
 
 export type PlannerDocument = v.InferOutput<typeof documentSchema>;

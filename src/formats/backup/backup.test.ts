@@ -3,12 +3,13 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { toDocument } from '@/models/planner-data';
 import { anyData } from '../../../test/any-data';
-import { aShift, aTimeOff, someData } from '../../../test/builders';
+import { aShift, aTimeOff, MORNING, someData } from '../../../test/builders';
 import { readBackup } from './read-backup';
 import { writeBackup } from './write-backup';
 
 const SHIFT = aShift({ templateId: 'morning' });
 const DATA = someData({ shifts: [SHIFT] });
+const DATA_JSON = strToU8(JSON.stringify(toDocument(DATA)));
 const zipOf = (text, options) => zipSync({ 'data.json': strToU8(text) }, options);
 const zipWith = (fields) => zipOf(JSON.stringify({ ...toDocument(DATA), ...fields }));
 
@@ -107,8 +108,36 @@ it('restores a plain zip with a BOM, nulls and only the basic fields', async () 
   });
 });
 
+it('applies the default to an optional field that is null', async () => {
+  const zip = zipWith({
+    settings: { ...DATA.settings, theme: null, workLimits: null },
+    employees: [{ ...DATA.employees[0], workDays: null, overtimeBasis: null, vacationCarryOver: null }],
+    rotations: null,
+  });
+  expect((await readBackup(zip)).value).toEqual(DATA);
+});
+
+it.each([
+  ['a directory', { 'backup/data.json': DATA_JSON, '__MACOSX/backup/._data.json': new Uint8Array(9) }],
+  ['a directory with a backslash separator', { 'backup\\data.json': DATA_JSON }],
+  ['the root if a directory has one too', { 'old/data.json': strToU8('{}'), 'data.json': DATA_JSON }],
+])('restores the data.json in %s', async (_, entries) => {
+  expect((await readBackup(zipSync(entries))).value).toEqual(DATA);
+});
+
+it('restores from a directory whose name is not UTF-8', async () => {
+  const zip = Buffer.from(zipSync({ 'Marz/data.json': DATA_JSON })).toString('latin1');
+  const cp437Zip = Buffer.from(zip.replaceAll('Marz/', 'M\x84rz/'), 'latin1');
+  expect((await readBackup(cp437Zip)).value).toEqual(DATA);
+});
+
 it.each([
   ['text', strToU8('Dear all'), { code: 'notBackup' }],
+  [
+    'two backups in one zip',
+    zipSync({ 'a/data.json': DATA_JSON, 'b/data.json': DATA_JSON }),
+    { code: 'notBackup' },
+  ],
   ['an empty file', new Uint8Array(), { code: 'notBackup' }],
   ["another program's zip", zipSync({ 'photo.jpg': new Uint8Array(9) }), { code: 'notBackup' }],
   ["another program's data.json", zipOf('{"recipes":[]}'), { code: 'notBackup' }],
@@ -119,6 +148,16 @@ it.each([
     '30 February',
     zipWith({ shifts: [aShift({ date: '2027-02-30' })] }),
     { code: 'invalid', place: 'shifts.0.date' },
+  ],
+  [
+    'a break as long as its shift',
+    zipWith({ shifts: [aShift({ start: '08:00', end: '09:00', breakMin: 60 })] }),
+    { code: 'invalid', place: 'shifts.0.breakMin' },
+  ],
+  [
+    'a break longer than its template',
+    zipWith({ templates: [{ ...MORNING, breakMin: 600 }] }),
+    { code: 'invalid', place: 'templates.0.breakMin' },
   ],
   ['an id used twice', zipWith({ shifts: [SHIFT, SHIFT] }), { code: 'invalid', place: 'shifts.1.id' }],
   [

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import { findBrokenLink } from '@/models/document-links';
 import { documentSchema, type PlannerDocument } from '@/models/document-schema';
+import { findById } from '@/models/lists';
 import { fromDocument, SCHEMA_VERSION, type PlannerData } from '@/models/planner-data';
 import { fail, succeed, type Result } from '@/models/result';
 import { shiftSchema } from '@/models/shifts/shift-schema';
+import { breakFits } from '@/models/shifts/shift-time';
 import { ignoreProgress, type ReportProgress } from '../progress';
 import { unzipBackup, type UnzipFailure } from './unzip-backup';
 
@@ -50,6 +52,16 @@ async function readDocument(
   return succeed({ ...outline.output, shifts });
 }
 
+/** Returns the path of the first break that is as long as its work shift or template. */
+function findInvalidBreak({ templates, shifts }: PlannerDocument): string | undefined {
+  const templateIndex = templates.findIndex((template) => !breakFits(template));
+  if (templateIndex >= 0) return `templates.${templateIndex}.breakMin`;
+  const shiftIndex = shifts.findIndex(
+    (shift) => !breakFits(shift) && !(shift.isRest ?? findById(templates, shift.templateId)?.isRest),
+  );
+  return shiftIndex >= 0 ? `shifts.${shiftIndex}.breakMin` : undefined;
+}
+
 export async function readBackup(
   zip: Uint8Array,
   report: ReportProgress = ignoreProgress,
@@ -58,6 +70,6 @@ export async function readBackup(
   if (!entry.ok) return fail({ code: entry.error });
   const document = await readDocument(parseJson(entry.value), (share) => report(0.3 + share * 0.7));
   if (!document.ok) return document;
-  const brokenLink = findBrokenLink(document.value);
-  return brokenLink ? invalidAt(brokenLink) : succeed(fromDocument(document.value));
+  const invalidPath = findBrokenLink(document.value) ?? findInvalidBreak(document.value);
+  return invalidPath ? invalidAt(invalidPath) : succeed(fromDocument(document.value));
 }

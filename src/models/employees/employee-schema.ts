@@ -13,10 +13,10 @@ export const employeeSchema = v.object({
   vacationDaysYear: numberField(CONTRACT_BOUNDS.vacationDays),
   archived: v.boolean(),
   isSelf: v.boolean(),
-  workDays: v.optional(v.pipe(v.array(weekdayField), v.nonEmpty()), MONDAY_TO_FRIDAY),
-  overtimeBasis: v.optional(v.picklist(OVERTIME_BASES), 'day'),
+  workDays: v.nullish(v.pipe(v.array(weekdayField), v.nonEmpty()), MONDAY_TO_FRIDAY),
+  overtimeBasis: v.nullish(v.picklist(OVERTIME_BASES), 'day'),
   /** Days added to a year's allowance, by year. */
-  vacationCarryOver: v.optional(
+  vacationCarryOver: v.nullish(
     v.record(v.pipe(v.string(), v.regex(/^\d{4}$/)), numberField(CONTRACT_BOUNDS.carryOver)),
     {},
   ),

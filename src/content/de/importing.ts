@@ -91,6 +91,7 @@ export default {
     invalidRecurrence: 'die Wiederholung ist nicht lesbar',
     unboundedRecurrence: 'wiederholt sich endlos, gelesen wird nur das kommende Jahr',
     convertedToDate: 'die Tabelle hat aus den Zeiten ein Datum gemacht. Schreibe sie wie 9:00-17:00',
+    noEnd: 'das Ende fehlt oder ist gleich dem Beginn',
   },
   mode: {
     title: 'Bereits geplante Schichten',

@@ -89,6 +89,7 @@ export default {
     invalidRecurrence: 'its repeat rule cannot be followed',
     unboundedRecurrence: 'it repeats without end, so only the coming year is read',
     convertedToDate: 'the spreadsheet turned its times into a date. Write them like 9:00-17:00',
+    noEnd: 'it has no end, or ends as it starts',
   },
   mode: {
     title: 'Shifts that are already planned',

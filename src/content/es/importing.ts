@@ -91,6 +91,7 @@ export default {
     invalidRecurrence: 'la regla de repetición no se puede seguir',
     unboundedRecurrence: 'se repite sin fin: solo se lee el próximo año',
     convertedToDate: 'la hoja de cálculo convirtió las horas en una fecha. Escríbelas como 9:00-17:00',
+    noEnd: 'no tiene fin, o termina cuando empieza',
   },
   mode: {
     title: 'Turnos ya planificados',

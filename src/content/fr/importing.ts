@@ -91,6 +91,7 @@ export default {
     invalidRecurrence: 'la règle de répétition est inapplicable',
     unboundedRecurrence: 'la répétition est sans fin : seule l’année à venir est lue',
     convertedToDate: 'le tableur a transformé les horaires en date. Écrivez-les comme 9:00-17:00',
+    noEnd: 'la fin manque ou est identique au début',
   },
   mode: {
     title: 'Postes déjà planifiés',

@@ -91,6 +91,7 @@ export default {
     invalidRecurrence: 'la regola di ripetizione non è applicabile',
     unboundedRecurrence: 'si ripete senza fine: viene letto solo il prossimo anno',
     convertedToDate: 'il foglio di calcolo ha trasformato gli orari in una data. Scrivili come 9:00-17:00',
+    noEnd: 'non ha una fine, o finisce quando inizia',
   },
   mode: {
     title: 'Turni già pianificati',

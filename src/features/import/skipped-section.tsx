@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '@/components/use-wording';
 import { Card, Section } from '@/design-system/card';
 import { Column } from '@/design-system/layout';
 import { Text } from '@/design-system/text';
 import type { SkippedEntry } from '@/models/importing/file-roster';
-import { cutToLength } from '@/models/typed-text';
 import { PagedList } from './paged-list';
-
-const MAX_EXCERPT_LENGTH = 120;
+import { formatSkippedText } from './skipped-text';
 
 export function SkippedSection({ entries }: { entries: SkippedEntry[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t, format } = useWording();
   if (entries.length === 0) return null;
   return (
     <Section title={t('importing.skipped')} count={entries.length}>
@@ -22,7 +20,7 @@ export function SkippedSection({ entries }: { entries: SkippedEntry[] }): ReactN
                 {t('importing.line', { rowNumber, reason: t(`importing.reason.${reason}`) })}
               </Text>
               <Text variant="caption" color="secondary">
-                {cutToLength(text.replace(/\s+/g, ' '), MAX_EXCERPT_LENGTH)}
+                {formatSkippedText(text, format)}
               </Text>
             </Column>
           )}

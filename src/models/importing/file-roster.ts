@@ -34,6 +34,7 @@ export type SkipReason =
   | 'invalidDate'
   | 'wrongWeekday'
   | 'noTimes'
+  | 'noEnd'
   | 'invalidTimes'
   | 'convertedToDate'
   | 'invalidBreak'

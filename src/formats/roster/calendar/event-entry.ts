@@ -44,7 +44,9 @@ export function createEntryFactory(): EntryFactory {
     const person = event.properties['x-rotalark-employee']?.trim() ?? '';
     const note = event.properties.description;
     const fields = getContentFields(event);
-    if (start.isDateOnly) {
+    // Outlook writes an all-day event with times: from midnight in its zone, or the same instant in UTC.
+    const isAllDay = event.properties['x-microsoft-cdo-alldayevent']?.toUpperCase() === 'TRUE';
+    if (start.isDateOnly || (isAllDay && start.wallTime % MS_PER_DAY === 0)) {
       // An all-day event's DTEND is exclusive.
       const lastDay = start.wallTime + Math.max(0, getWallDurationMs(event) - MS_PER_DAY);
       const content = { ...fields, text: '' };
@@ -59,7 +61,12 @@ export function createEntryFactory(): EntryFactory {
     }
     const from = getTimestamp(start);
     const to = getEndTimestamp(event, start);
-    const content = { ...fields, text: `${getLocalTime(from)} - ${getLocalTime(to)}`, is24Hour: true };
+    const content = {
+      ...fields,
+      text: `${getLocalTime(from)} - ${getLocalTime(to)}`,
+      is24Hour: true,
+      isAllDay,
+    };
     return { rowNumber, person, note, date: getLocalDate(from), endDate: getLocalDate(to), content };
   };
 }

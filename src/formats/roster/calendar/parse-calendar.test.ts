@@ -47,6 +47,25 @@ describe('calendar file', () => {
     expect(lines).toEqual(['2027-04-12 06:00-14:00', '2027-04-15 10:00-18:00']);
   });
 
+  it.each([
+    ['its own zone', 'DTSTART;TZID=Asia/Tokyo:20270416T000000 DTEND;TZID=Asia/Tokyo:20270417T000000'],
+    ['UTC', 'DTSTART:20270415T220000Z DTEND:20270416T220000Z'],
+  ])('reads an Outlook all-day event with times in %s as a code', async (_, times) => {
+    const { lines } = await readRoster(
+      buildCalendar(`SUMMARY:Birthday ${times} X-MICROSOFT-CDO-ALLDAYEVENT:TRUE`),
+    );
+    expect(lines).toEqual(['2027-04-16 [Birthday]']);
+  });
+
+  it.each([
+    ['DTSTART:20270403T140000', '2027-04-03 14:00'],
+    ['DTSTART:20270403T230000Z', '2027-04-04 01:00'],
+    ['DTSTART;VALUE=DATE:20270403 SUMMARY:Late\\,ICU', 'Late,ICU · 2027-04-03'],
+  ])('describes the skipped event %s as %s', async (properties, expected) => {
+    const { roster } = await readRoster(buildCalendar(`${properties} STATUS:CANCELLED`));
+    expect(roster.skipped).toMatchObject([{ text: expected }]);
+  });
+
   it('removes a cancelled occurrence', async () => {
     const override = 'UID:a RECURRENCE-ID:20270412T060000 DTSTART:20270412T060000 STATUS:CANCELLED';
     const { lines } = await readRoster(buildCalendar(MONDAY_AND_WEDNESDAY, override));
@@ -76,7 +95,7 @@ describe('calendar file', () => {
   it.each([
     ['DTSTART:20270412T060000 DTEND:20270414T060000', 'invalidDuration'],
     ['DTSTART:20270412T140000 DTEND:20270412T060000', 'invalidDuration'],
-    ['DTSTART:20270412T060000', 'invalidDuration'],
+    ['DTSTART:20270412T060000', 'noEnd'],
     ['DTSTART:20270230T060000 DURATION:PT8H', 'invalidDate'],
     ['DTSTART;TZID=Nowhere:20270412T060000 DURATION:PT8H', 'unknownZone'],
     ['SUMMARY:Early', 'noDate'],

@@ -7,6 +7,7 @@ import type { ReportProgress } from '../../progress';
 import { formatExcerpt } from '../cells/sheet';
 import { IMPORT_LIMITS, type ImportError } from '../import-limits';
 import type { Layout, RawEntry } from '../layout/layout';
+import { convertToDeviceZone } from '../layout/list/list-row';
 import { createEntryFactory } from './event-entry';
 import { parseEvent } from './parse-event';
 import { getOccurrences, hasUnboundedRule } from './recurrence';
@@ -37,10 +38,25 @@ function splitComponents(text: string, name: string): ComponentText[] {
   return components;
 }
 
+/** Converts `20270403T140000` to `2027-04-03 14:00`, and a UTC value to the device's time zone. */
+function formatStartValue(value: string): string {
+  const text = value.replace(/^(\d{4})(\d\d)(\d\d)/, '$1-$2-$3').replace(/T(\d\d)(\d\d)\d*/, ' $1:$2');
+  return convertToDeviceZone(text);
+}
+
+const unescapeText = (value: string): string =>
+  value.replace(/\\([,;\\n])/gi, (_, character: string) => character.replace(/n/i, ' '));
+
+/** Reads the component's text directly, because a skipped event may not be parsable. */
 function toSkippedEntry({ lineNumber, text }: ComponentText, reason: SkipReason): SkippedEntry {
-  const summary = /^SUMMARY.*?:(.*)/im.exec(text)?.[1] ?? '';
-  const start = /^DTSTART.*:(.*)/im.exec(text)?.[1] ?? '';
-  return { rowNumber: lineNumber, text: formatExcerpt([summary, start]), reason };
+  const unfolded = text.replace(/\r?\n[ \t]/g, '');
+  const summary = /^SUMMARY.*?:(.*)/im.exec(unfolded)?.[1] ?? '';
+  const start = /^DTSTART.*:(.*)/im.exec(unfolded)?.[1] ?? '';
+  return {
+    rowNumber: lineNumber,
+    text: formatExcerpt([unescapeText(summary), formatStartValue(start)]),
+    reason,
+  };
 }
 
 /** Converts bare CR line breaks and removes trailing spaces. A space before a folded line is content and stays. */

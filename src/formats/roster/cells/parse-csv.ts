@@ -27,6 +27,13 @@ function unescapeCell(cell: string): string {
   return cell.startsWith('=') ? cell.replace(/^="(.*)"$/, '$1') : cell;
 }
 
+/** Papa Parse recognizes a quoted cell only directly after the delimiter, so `a, "b"` becomes `a,"b"`. */
+function trimQuotedCells(text: string, delimiter: string): string {
+  if (!text.includes(`${delimiter} `)) return text;
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}]|$)`, 'gm');
+  return text.replace(quotedCell, '$1$2');
+}
+
 function exceedsCellLimit(text: string, separator: string): boolean {
   return (
     text.length > IMPORT_LIMITS.cells &&
@@ -42,7 +49,10 @@ export async function parseCsv(
   const delimiter = findMaxBy(DELIMITERS, (candidate) => scoreDelimiter(text, candidate)) ?? ',';
   if (exceedsCellLimit(text, delimiter) || exceedsCellLimit(text, '\n')) return fail({ code: 'cells' });
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const { data, errors } = Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
+    delimiter,
+    newline: '\n',
+  });
   // An unclosed quote merges all the following rows into one cell.
   const quoteError = errors.find(
     ({ type, row = 0 }) => type === 'Quotes' && data[row]?.some((cell) => cell.includes('\n')),

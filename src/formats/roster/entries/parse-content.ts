@@ -65,6 +65,8 @@ function hasConsistentEndDate({ raw, times, endDayOffset }: TimedEntry): boolean
 
 function toWorkShift(entry: TimedEntry): ContentResult {
   const { raw, range, times, name, breakMin } = entry;
+  if (raw.isRest !== false && classifyKeyword(name ?? '') === 'cancelled') return fail('cancelled');
+  if (entry.endDayOffset === 0 && times.start === times.end) return fail('noEnd');
   if (!hasConsistentEndDate(entry)) return fail('invalidDuration');
   if (!breakFits({ ...times, breakMin })) return fail('invalidBreak');
   const content: EntryContent = {

@@ -170,3 +170,15 @@ describe('dates', () => {
     expect(result).toMatchObject({ lines: ['Kim 2027-04-20 [N]'], questionKeys: [] });
   });
 });
+
+it('skips a shift whose cell marks it as cancelled', async () => {
+  expect(await readRoster('Name,2027-04-12,2027-04-13\nKim,9-17,9-17 (cancelled)')).toMatchObject({
+    lines: ['Kim 2027-04-12 09:00-17:00'],
+    skipped: ['2 cancelled'],
+  });
+});
+
+it('reads unavailable hours as a code', async () => {
+  const { lines } = await readRoster('Name,2027-04-12,2027-04-13\nKim,9-17,Unavailable 9-17');
+  expect(lines).toEqual(['Kim 2027-04-12 09:00-17:00', 'Kim 2027-04-13 [Unavailable]']);
+});

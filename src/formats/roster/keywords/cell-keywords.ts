@@ -3,7 +3,8 @@ import { normalizeText } from '@/models/importing/normalize-text';
 const KEYWORDS = {
   rest: `off|day off|off day|off duty|rest|rest day|free|week off|weekly off|weekoff|not working|d/o|do|rdo|rd|r/o|wo|
     w/o|r|riposo|rip|libero|riposo settimanale|smonto|smonto notte|frei|ruhetag|ruhe|dienstfrei|freier tag|wunschfrei|
-    libre|descanso|dia libre|libranza|franco|saliente|repos|rh|repos hebdomadaire|jour de repos|rtt`,
+    libre|descanso|dia libre|libranza|franco|saliente|repos|rh|repos hebdomadaire|jour de repos|rtt|
+    unavailable|not available|non disponibile|nicht verfugbar|no disponible|indisponible`,
   // A rest day only without times: "Bank holiday 9-17" is a work shift.
   closed: 'closed|bank holiday|public holiday|chiuso|festivo|geschlossen|feiertag|cerrado|ferme',
   vacation: `vacation|holiday|holidays|hol|hols|annual leave|leave|on leave|paid leave|paid time off|time off|pto|al|

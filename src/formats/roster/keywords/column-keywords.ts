@@ -54,7 +54,7 @@ const PATTERN_BY_ROLE = {
     TIME,
   ),
   breakEnd: buildPattern(`${ANY_BREAK}(?:ende?|bis|in)|(?:fine|fin)(?:de)?${ANY_BREAK}`, TIME),
-  break: buildPattern(BREAK, BREAK_QUALIFIERS),
+  break: buildPattern(`${BREAK} ${ANY_BREAK}[1-4](?:mins?)?$ ^[1-4]${ANY_BREAK}`, BREAK_QUALIFIERS),
   hours: buildPattern(
     `${DURATION} total totale`,
     `${QUALIFIERS} ${DURATION} time total paid worked net in nb`,

@@ -102,6 +102,8 @@ export function joinTimeCells(start: string, end: string): string {
   const endLines = end.split('\n');
   if (startLines.length > 1 && startLines.length === endLines.length)
     return startLines.map((line, index) => joinTimeCells(line, endLines[index] ?? '')).join('\n');
-  if (hasDigits(start + end)) return `${expandNumericTime(start)} - ${expandNumericTime(end)}`;
+  const range = `${expandNumericTime(start)} - ${expandNumericTime(end)}`;
+  // "noon" to "midnight" has no digits. Equal words are one code in a merged cell.
+  if (hasDigits(range) || (start !== end && hasTimeRange(range))) return range;
   return hasLetters(start) || !end ? start : end;
 }

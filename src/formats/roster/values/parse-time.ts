@@ -22,6 +22,7 @@ export type TimeRange = {
 /** How to read times without AM or PM: `9-5` ends at 17:00 in `h12` and at 05:00 in `h24`. */
 export type HourCycle = 'h12' | 'h24';
 
+const MAX_TIME_LENGTH = 40;
 const HALF_DAY_MINUTES = 12 * 60;
 const ONE_AM = 60;
 const SIX_AM = 6 * 60;
@@ -67,6 +68,7 @@ function applyMeridiem({ minutes, meridiem }: ParsedTime): number {
 
 /** Returns the minute of the day for a cell that holds exactly one time, and otherwise `NaN`. */
 export function parseTime(text: string): number {
+  if (text.length > MAX_TIME_LENGTH) return NaN;
   const match = SINGLE_TIME.exec(normalizeTimeText(text));
   const time = match && parseTimeGroups(match.slice(1));
   return time ? applyMeridiem(time) : NaN;

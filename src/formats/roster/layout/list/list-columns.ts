@@ -33,7 +33,7 @@ export type ListColumns = {
   timeRanges: number[];
   shift: number;
   hours: number;
-  break: number;
+  breaks: number[];
   isBreakInMinutes: boolean;
   breakStart: number;
   breakEnd: number;
@@ -93,6 +93,16 @@ function findTimePairs(sample: Sample): ListColumns['timePairs'] {
   if (starts.length === 0 && ends.length > 0)
     starts = filterByAnyValue(sample, getColumnsByRole(sample, 'date'), extractTimeSuffix);
   return starts.slice(0, ends.length || 1).map((start, index) => ({ start, end: ends[index] ?? -1 }));
+}
+
+/** "Break 2" adds to "Break 1", but "Total break" or a repeated header states the same break again. */
+function findBreakColumns(sample: Sample): number[] {
+  const columns = getColumnsByRole(sample, 'break');
+  const headers = columns.map((column) => normalizeText(sample.header[column] ?? ''));
+  const stems = headers.map((header) => header.replace(/[^a-z]/g, ''));
+  return columns.filter(
+    (_, index) => stems[index] === stems[0] && headers.indexOf(headers[index] ?? '') === index,
+  );
 }
 
 function findDateColumn(sample: Sample, allowsUnlabelled: boolean): number | undefined {
@@ -191,7 +201,7 @@ export function detectListColumns(header: Row, body: Rows, parseDate: DateParser
     timeRanges,
     shift,
     hours: roles.indexOf('hours'),
-    break: roles.indexOf('break'),
+    breaks: findBreakColumns(sample),
     isBreakInMinutes: /min/i.test(header[roles.indexOf('break')] ?? ''),
     breakStart: roles.indexOf('breakStart'),
     breakEnd: roles.indexOf('breakEnd'),

@@ -1,6 +1,6 @@
 import { clockTimeAt, hoursToMinutes, toClockTime } from '@/models/dates/clock-time';
 import { toIsoDate } from '@/models/dates/iso-date';
-import { perKey } from '@/models/lists';
+import { perKey, sumBy } from '@/models/lists';
 import { readHours } from '@/models/typed-text';
 import { hasDigits, hasLetters, type Row } from '../../cells/sheet';
 import { classifyKeyword, isAbsenceKind } from '../../keywords/cell-keywords';
@@ -49,7 +49,8 @@ export function createRowParser(columns: ListColumns, parseDate: DateParser): (r
 
   function readBreak(row: Row): number {
     const range = joinRange(getCell(row, columns.breakStart), getCell(row, columns.breakEnd));
-    return getBreakMinutes(getCell(row, columns.break) || range);
+    const cells = columns.breaks.map((column) => getCell(row, column));
+    return cells.some(Boolean) ? sumBy(cells, getBreakMinutes) : getBreakMinutes(range);
   }
 
   function readTimeTexts(row: Row, breakMin: number): string[] {

@@ -155,3 +155,26 @@ describe('list layout', () => {
     expect(lines).toEqual(['2027-04-12 20:00-00:00', '2027-04-13 00:00-08:00']);
   });
 });
+
+it('reads a start and an end that are both words', async () => {
+  const { lines } = await readRoster('Date,Start,End\n2027-04-12,9am,5pm\n2027-04-13,noon,midnight');
+  expect(lines).toEqual(['2027-04-12 09:00-17:00', '2027-04-13 12:00-00:00']);
+});
+
+it.each([
+  ['Pause 1,Pause 2', '15,30'],
+  ['Break 1,Break 2,Total break', '15,30,45'],
+  ['Break (min),Break (hours)', '45,0.75'],
+])('counts each break once under the headers %s', async (headers, values) => {
+  const { lines } = await readRoster(`Date,Start,End,${headers}\n2027-04-12,08:00,18:00,${values}`);
+  expect(lines).toEqual(['2027-04-12 08:00-18:00 -45']);
+});
+
+it.each([
+  ['8.75', '08:45-16:15'],
+  ['8,5', '08:30-16:15'],
+  ['8.10', '08:10-16:25'],
+])('reads a start of %s and an end of 16.25 as %s', async (start, expected) => {
+  const { lines } = await readRoster(`Date;Start;End\n2027-04-12;${start};16.25`);
+  expect(lines).toEqual([`2027-04-12 ${expected}`]);
+});

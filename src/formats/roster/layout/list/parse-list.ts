@@ -14,6 +14,7 @@ import type { DateParser, PartialDate } from '../../values/parse-date';
 import { parseTitlePeriod } from '../../values/parse-title';
 import type { Layout, RawContent } from '../layout';
 import { getMonthOffsets } from '../month-offsets';
+import { convertDecimalTimes } from './decimal-times';
 import { convertToDeviceZone, createRowParser } from './list-row';
 import { findListTables, type ListTable } from './list-tables';
 import { getSectionNames } from './section-names';
@@ -87,7 +88,7 @@ function readNames(table: ListTable, sheetRows: Rows, dates: readonly (PartialDa
 
 function readTable(table: ListTable, sheetRows: Rows, parseDate: DateParser): TableEntries {
   const { columns, header, body, bodyStart } = table;
-  const contentsByRow = body.map(createRowParser(columns, parseDate));
+  const contentsByRow = convertDecimalTimes(table).map(createRowParser(columns, parseDate));
   const parsedDates = readDates(table, fillDown(getColumn(body, columns.date), contentsByRow), parseDate);
   const people = fillDown(readNames(table, sheetRows, parsedDates), contentsByRow);
   const dates = addListMonthOffsets(parsedDates, people);

@@ -8,6 +8,7 @@ import { copyOfShift } from '@/models/shifts/shift';
 import type { Shift } from '@/models/shifts/shift-schema';
 import { changesApplied } from '@/store/data-events';
 import { useData, usePorts } from '@/store/hooks';
+import { createSaveChanges } from './editor-changes';
 
 type ShiftActions = {
   save: (shift: Shift, original?: Shift) => Promise<void>;
@@ -32,7 +33,7 @@ export function useShiftActions(onClose: () => void): ShiftActions {
     finish,
     async save(shift, original) {
       if (await confirmIfWholeDay(t, shift))
-        await finish({ add: [shift], remove: original ? [original] : [] }, t('shift.saved'));
+        await finish(createSaveChanges(data, shift, original), t('shift.saved'));
     },
     // To the date or person chosen in the form, or else to the next day.
     duplicate(shift, original) {
@@ -40,7 +41,10 @@ export function useShiftActions(onClose: () => void): ShiftActions {
       const wasMoved = shift.date !== original.date || employeeId !== original.employeeId;
       const date = wasMoved ? shift.date : stepPeriod(shift.date, 'day', 1);
       const copy = { ...copyOfShift(newId(), shift, { employeeId, date }), ...(note && { note }) };
-      return finish({ add: [copy], remove: [] }, t('shift.duplicated', { date: format.date(date, 'short') }));
+      return finish(
+        createSaveChanges(data, copy),
+        t('shift.duplicated', { date: format.date(date, 'short') }),
+      );
     },
   };
 }

@@ -58,4 +58,8 @@ export default {
     laptop: 'Laptop',
     zap: 'Blitz',
   },
+  linkTitle: 'Für vorhandene Schichten nutzen?',
+  link_one: '{{count}} Schicht ohne Vorlage hat diese Zeiten. Ihre Stunden bleiben gleich.',
+  link_other: '{{count}} Schichten ohne Vorlage haben diese Zeiten. Ihre Stunden bleiben gleich.',
+  linkConfirm: 'Für vorhandene nutzen',
 } satisfies Catalogue['templates'];

@@ -56,4 +56,8 @@ export default {
     laptop: 'Laptop',
     zap: 'Lightning',
   },
+  linkTitle: 'Use it for existing shifts?',
+  link_one: '{{count}} shift without a template has these times. Its hours stay the same.',
+  link_other: '{{count}} shifts without a template have these times. Their hours stay the same.',
+  linkConfirm: 'Use for existing shifts',
 } as const;

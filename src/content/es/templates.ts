@@ -58,4 +58,8 @@ export default {
     laptop: 'Portátil',
     zap: 'Rayo',
   },
+  linkTitle: '¿Usarla en los turnos existentes?',
+  link_one: '{{count}} turno sin plantilla tiene este horario. Sus horas no cambian.',
+  link_other: '{{count}} turnos sin plantilla tienen este horario. Sus horas no cambian.',
+  linkConfirm: 'Usar en los existentes',
 } satisfies Catalogue['templates'];

@@ -59,4 +59,8 @@ export default {
     laptop: 'Ordinateur',
     zap: 'Éclair',
   },
+  linkTitle: 'L’appliquer aux postes existants ?',
+  link_one: '{{count}} poste sans modèle a ces horaires. Ses heures ne changent pas.',
+  link_other: '{{count}} postes sans modèle ont ces horaires. Leurs heures ne changent pas.',
+  linkConfirm: 'Appliquer aux postes',
 } satisfies Catalogue['templates'];

@@ -58,4 +58,8 @@ export default {
     laptop: 'Portatile',
     zap: 'Fulmine',
   },
+  linkTitle: 'Usarlo per i turni esistenti?',
+  link_one: '{{count}} turno senza modello ha questi orari. Le sue ore non cambiano.',
+  link_other: '{{count}} turni senza modello hanno questi orari. Le loro ore non cambiano.',
+  linkConfirm: 'Usa per i turni esistenti',
 } satisfies Catalogue['templates'];

@@ -5,6 +5,7 @@ import { retimeFutureShifts, shiftsOfTemplate } from '@/models/templates/templat
 import type { ShiftTemplate } from '@/models/templates/template-schema';
 import { changesApplied, templateDeleted, templatesSaved } from '@/store/data-events';
 import { useAppSelector, usePorts } from '@/store/hooks';
+import { linkCustomShifts } from './link-custom-shifts';
 
 type TemplateActions = {
   save: (template: ShiftTemplate, original: ShiftTemplate | undefined) => Promise<void>;
@@ -20,21 +21,23 @@ export function useTemplateActions(onDone: () => void): TemplateActions {
 
   return {
     async save(template, original) {
-      const retimed = retimeFutureShifts(shifts, original ?? template, template, now());
-      const count = retimed.add.length;
+      const changes = original
+        ? retimeFutureShifts(shifts, original, template, now())
+        : linkCustomShifts(shifts, template);
+      const count = changes.add.length;
       const updatesShifts =
         count > 0 &&
         (await ask({
-          title: t('templates.retimeTitle'),
-          message: t('templates.retime', { count }),
+          title: t(original ? 'templates.retimeTitle' : 'templates.linkTitle'),
+          message: t(original ? 'templates.retime' : 'templates.link', { count }),
           answers: [
-            { value: true, label: t('templates.retimeConfirm') },
+            { value: true, label: t(original ? 'templates.retimeConfirm' : 'templates.linkConfirm') },
             { value: false, label: t('templates.templateOnly'), kind: 'secondary' },
           ],
         }));
       if (updatesShifts === undefined) return;
       onDone();
-      commit(updatesShifts ? changesApplied(retimed) : templatesSaved([template]), t('templates.saved'));
+      commit(updatesShifts ? changesApplied(changes) : templatesSaved([template]), t('templates.saved'));
     },
 
     async remove({ id, name }) {

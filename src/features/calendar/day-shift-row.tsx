@@ -21,11 +21,12 @@ export function DayShiftRow({ data, planned: { shift, look, displaced }, owner, 
   const { t, format } = wording;
   const dispatch = useAppDispatch();
   const countsHere = !shift.isRest && !displaced && !isTail;
+  const isDisplacedWork = displaced && !shift.isRest;
   const overlaps = overlapsOf(data, shift).length > 0;
   const lines = [
     isTail ? t('calendar.tail', { time: format.time(shift.end) }) : shiftTimes(wording, shift),
     countsHere && shift.breakMin > 0 && t('calendar.break', { duration: format.duration(shift.breakMin) }),
-    displaced && t('calendar.displaced'),
+    isDisplacedWork && t('calendar.displaced'),
     overlaps && t('calendar.overlaps'),
     shift.note,
   ];
@@ -37,7 +38,7 @@ export function DayShiftRow({ data, planned: { shift, look, displaced }, owner, 
         title={dotted(owner, shiftName(wording, look))}
         caption={lines.filter(Boolean).join('\n')}
         captionColor={overlaps ? 'warning' : undefined}
-        struck={displaced}
+        struck={isDisplacedWork}
         trailing={
           countsHere ? <Text variant="heading">{format.hours(workedMinutes(shift))}</Text> : undefined
         }

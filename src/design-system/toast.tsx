@@ -23,6 +23,12 @@ export function showToast(message: string, action?: Action): () => void {
 
 export const hideToast = (): void => current.set(undefined);
 
+/** Takes up a toast's height while one with an action is showing, so that the controls above stay uncovered. */
+export function ToastSpacer(): ReactNode {
+  const styles = useStyles();
+  return useSignal(current)?.action ? <View style={styles.spacer} /> : null;
+}
+
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const toast = useSignal(current);
@@ -70,6 +76,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 6px 20px ${colors.shadow}`,
     pointerEvents: 'box-none',
   },
+  spacer: { height: size.target },
   message: {
     flex: 1,
     paddingLeft: space.lg,

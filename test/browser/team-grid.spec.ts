@@ -67,3 +67,15 @@ test('fifty people scroll under a header that stays, also while painting, and a 
   await expect(app.id('period-summary')).toHaveText('Week 37 · 40 h');
   await expect(app.text('Wed')).toBeInViewport();
 });
+
+test('the Undo toast does not cover the buttons below a full grid', async ({ app }) => {
+  const others = Array.from({ length: 10 }, (_, index) => anEmployee({ name: `Person ${index}` }));
+  const settings = { teamMode: true, proUnlocked: true, purchaseId: 'purchase' };
+  await app.open('/team', { data: team({ settings, employees: [ME, ...others] }) });
+  await cell(app, 'Me', 2).tap();
+  await app.button('Night').tap();
+
+  const undoBox = await app.id('undo').boundingBox();
+  const buttonBox = await app.button('Set cover to auto-fill').boundingBox();
+  expect(buttonBox.y + buttonBox.height).toBeLessThanOrEqual(undoBox.y);
+});

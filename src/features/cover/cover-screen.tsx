@@ -42,7 +42,6 @@ export default function CoverScreen(): ReactNode {
     leave();
     const saved = changed.map((template) => ({ ...template, cover: getForm(template).map(COVER_RULE.read) }));
     if (saved.length === 0) return;
-    // No toast: its Undo button would cover the team grid's Fill button, which is the next step.
     store.dispatch(templatesSaved(saved));
     feelSuccess();
   }

@@ -13,6 +13,7 @@ import { useAddressState } from '@/components/use-address-state';
 import { useAndroidBack } from '@/components/use-android-back';
 import { IconButton } from '@/design-system/button';
 import { EmptyState } from '@/design-system/empty-state';
+import { ToastSpacer } from '@/design-system/toast';
 import { weekRange } from '@/models/dates/date-range';
 import { isIsoDate } from '@/models/dates/iso-date';
 import { isBlank } from '@/models/planner-data';
@@ -73,7 +74,12 @@ export default function TeamScreen(): ReactNode {
           onMove={(day) => setAddress({ date: day })}
           strokeFor={isPainting ? painting.strokeFor : undefined}
         />
-        {!isPainting && <WeekActions data={data} week={week} />}
+        {!isPainting && (
+          <>
+            <WeekActions data={data} week={week} />
+            <ToastSpacer />
+          </>
+        )}
       </TabScreen>
       {isPainting && <BrushBar />}
     </>

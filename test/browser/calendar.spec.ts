@@ -27,8 +27,12 @@ test('check 9: shifts are created, edited and deleted offline, and are there aft
   app,
   context,
 }) => {
+  // The dev build has no service worker, and `networkidle` can fire before the delayed tab preload starts.
+  const tabPreloads = ['today', 'team', 'stats'].map((name) =>
+    app.page.waitForEvent('requestfinished', (request) => request.url().includes(`/${name}-screen-`)),
+  );
   await app.open('/', { data: someData() });
-  await app.id('add-shift').waitFor();
+  await Promise.all(tabPreloads);
   await app.page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await longPress(app.id('day-2026-09-10'));

@@ -62,7 +62,8 @@ export function timeOffBadges(
 ): Badge[] {
   const requests = plannedTimeOffOn(data, date, employeeId);
   if (employeeId !== undefined) return requests.map((request) => requestBadge(wording, request));
-  if (requests.length === 0) return [];
+  const [firstRequest] = requests;
+  if (!firstRequest) return [];
   const { t } = wording;
   const people = (status: TimeOff['status']): number =>
     new Set(requests.filter((request) => request.status === status).map((request) => request.employeeId))
@@ -75,7 +76,7 @@ export function timeOffBadges(
   return [
     {
       kind: asking > 0 ? 'pending' : 'approved',
-      icon: 'vacation',
+      icon: requests.every(({ type }) => type === firstRequest.type) ? firstRequest.type : 'vacation',
       text: `${away + asking}${asking > 0 ? '?' : ''}`,
       spoken,
     },

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { PushedScreen } from '@/components/screen';
 import { Button } from '@/design-system/button';
 import { Footnote, RowGroup } from '@/design-system/card';
+import { SideBySide } from '@/design-system/layout';
 import { CheckRow } from '@/design-system/row';
 import {
   buildRoster,
@@ -61,7 +62,7 @@ export function SendScreen(): ReactNode {
     />
   );
   const sendButtons = hasPlans && (
-    <>
+    <SideBySide minWidth={170}>
       {sendText && (
         <Button
           kind="secondary"
@@ -72,13 +73,14 @@ export function SendScreen(): ReactNode {
         />
       )}
       <Button
+        compact
         glyph={Send}
         label={t('exporting.send.file')}
         busy={!!running}
         testID="send-shiftfile"
         onPress={() => sendFile('shiftfile', roster)}
       />
-    </>
+    </SideBySide>
   );
 
   return (

@@ -8,6 +8,7 @@ import { useWording } from '@/components/use-wording';
 import { Button } from '@/design-system/button';
 import { RowGroup } from '@/design-system/card';
 import { EmptyState } from '@/design-system/empty-state';
+import { SideBySide } from '@/design-system/layout';
 import { dotted } from '@/models/locale/formatters';
 import { activeFollowers, plannedUntil } from '@/models/rotations/rotation';
 import { useData } from '@/store/hooks';
@@ -42,10 +43,10 @@ export default function PatternsScreen(): ReactNode {
   ];
 
   const footer = cycles.length > 0 && (
-    <>
+    <SideBySide>
       <Button {...newRotation} kind="secondary" compact />
-      <Button {...newWeekly} />
-    </>
+      <Button {...newWeekly} compact />
+    </SideBySide>
   );
 
   return (

@@ -11,15 +11,17 @@ import { useCommit } from './use-commit';
 
 const STARTERS = ['morning', 'afternoon', 'night', 'rest'] as const;
 
+type Props = { moreActions?: Action[]; hasPaintButton?: boolean };
+
 /** What any screen shows that needs templates and finds none. */
-export function StarterTemplates({ moreActions = [] }: { moreActions?: Action[] }): ReactNode {
+export function StarterTemplates({ moreActions = [], hasPaintButton }: Props): ReactNode {
   const { t } = useTranslation();
   const { newId } = usePorts();
   const commit = useCommit();
 
   function addStarters(): void {
     const templates = STARTERS.map((kind) => stockTemplate(kind, newId(), t(`templates.stock.${kind}`)));
-    commit(templatesSaved(templates), t('templates.startersAdded'));
+    commit(templatesSaved(templates), t(hasPaintButton ? 'templates.startersAdded' : 'templates.added'));
   }
 
   const actions = [

@@ -62,4 +62,5 @@ export default {
   link_one: '{{count}} Schicht ohne Vorlage hat diese Zeiten. Ihre Stunden bleiben gleich.',
   link_other: '{{count}} Schichten ohne Vorlage haben diese Zeiten. Ihre Stunden bleiben gleich.',
   linkConfirm: 'Für vorhandene nutzen',
+  added: 'Vorlagen angelegt',
 } satisfies Catalogue['templates'];

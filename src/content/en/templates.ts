@@ -60,4 +60,5 @@ export default {
   link_one: '{{count}} shift without a template has these times. Its hours stay the same.',
   link_other: '{{count}} shifts without a template have these times. Their hours stay the same.',
   linkConfirm: 'Use for existing shifts',
+  added: 'Templates added',
 } as const;

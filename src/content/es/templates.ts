@@ -62,4 +62,5 @@ export default {
   link_one: '{{count}} turno sin plantilla tiene este horario. Sus horas no cambian.',
   link_other: '{{count}} turnos sin plantilla tienen este horario. Sus horas no cambian.',
   linkConfirm: 'Usar en los existentes',
+  added: 'Plantillas añadidas',
 } satisfies Catalogue['templates'];

@@ -63,4 +63,5 @@ export default {
   link_one: '{{count}} poste sans modèle a ces horaires. Ses heures ne changent pas.',
   link_other: '{{count}} postes sans modèle ont ces horaires. Leurs heures ne changent pas.',
   linkConfirm: 'Appliquer aux postes',
+  added: 'Modèles ajoutés',
 } satisfies Catalogue['templates'];

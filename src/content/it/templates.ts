@@ -62,4 +62,5 @@ export default {
   link_one: '{{count}} turno senza modello ha questi orari. Le sue ore non cambiano.',
   link_other: '{{count}} turni senza modello hanno questi orari. Le loro ore non cambiano.',
   linkConfirm: 'Usa per i turni esistenti',
+  added: 'Modelli aggiunti',
 } satisfies Catalogue['templates'];

@@ -80,6 +80,7 @@ export default function CalendarScreen(): ReactNode {
       <TabScreen wide title={t(isPainting ? 'calendar.tapDays' : 'screens.calendar')} actions={actions}>
         {isBlank(data) && (
           <StarterTemplates
+            hasPaintButton
             moreActions={[
               { label: t('calendar.chooseRotation'), onPress: () => router.push('/patterns/presets') },
               { label: t('team.importRoster'), onPress: () => router.push('/import') },

@@ -39,7 +39,7 @@ export default function TeamScreen(): ReactNode {
     return (
       <TabScreen title={t('screens.team')}>
         {data.settings.teamMode ? (
-          <StarterTemplates moreActions={[importRoster]} />
+          <StarterTemplates hasPaintButton moreActions={[importRoster]} />
         ) : (
           <EmptyState glyph={Users} message={t('team.isOff')} actions={[turnOn]} />
         )}

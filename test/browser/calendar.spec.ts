@@ -193,3 +193,15 @@ test('an unknown address leads back to the calendar', async ({ app }) => {
   await app.button('Go to the calendar').click();
   await expect(app.id('period-title')).toHaveText('September 2026');
 });
+
+test('a tab shows the changes made while it was hidden', async ({ app }) => {
+  await app.open('/', { data: someData({ shifts: [aShiftOf(NIGHT, '2026-09-01')] }) });
+  await app.tab('Today').click();
+  await app.button('Edit').click();
+  await app.button('Delete').click();
+  await app.tab('Stats').click();
+  await expect(app.id('stat-shifts')).toHaveText('0');
+
+  await app.tab('Calendar').click();
+  await expect(app.id('day-2026-09-01')).toHaveAccessibleName(/Nothing planned/);
+});

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE } from './scripts/browser/chromium';
 
@@ -5,7 +6,8 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  // One more than the cores, because tests spend part of their time waiting.
+  workers: availableParallelism() + 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -7,6 +7,9 @@ export default defineConfig({
     include: ['{src,dev,bench,plugins}/**/*.test.ts', 'test/release/**/*.test.ts'],
     setupFiles: ['test/seed-properties.ts'],
     env: { TZ: 'Europe/Berlin' },
+    // No test mocks a module, so test files can share their imports.
+    isolate: false,
+    maxWorkers: '100%',
     testTimeout: 60_000,
   },
 });

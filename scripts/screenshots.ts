@@ -4,7 +4,7 @@ import { chromium, type Browser } from '@playwright/test';
 import sharp from 'sharp';
 import type { Language } from '@/content/languages';
 import { chromiumOptions, PHONE } from './browser/chromium';
-import { allScenes, stage, type Scene } from './browser/scene';
+import { loadScenesByFile, stage, type Scene } from './browser/scene';
 import { serve } from './browser/serve';
 
 type Look = {
@@ -58,9 +58,9 @@ async function main(): Promise<void> {
     options: { looks: { type: 'string', default: 'light,dark,de' } },
   });
   const looks = values.looks.split(',').flatMap((name) => LOOKS[name] ?? []);
-  const scenes = allScenes().filter(
-    ({ name }) => positionals.length === 0 || positionals.some((start) => name.startsWith(start)),
-  );
+  const scenes = loadScenesByFile()
+    .flatMap(([, fileScenes]) => fileScenes)
+    .filter(({ name }) => positionals.length === 0 || positionals.some((start) => name.startsWith(start)));
   const [site, browser] = await Promise.all([serve('dev/dist'), chromium.launch(chromiumOptions())]);
   mkdirSync('screenshots', { recursive: true });
 

@@ -6,8 +6,9 @@ import type { Translate } from '@/content/catalogue';
 import * as english from '@/content/en';
 import type { Language } from '@/content/languages';
 import { translationsFor, translator } from '@/content/translator';
+import { perKey } from '@/models/lists';
 import { EMPTY_DATA, type PlannerData } from '@/models/planner-data';
-import { DATA_SETS } from '../../dev/demo/data-sets';
+import { DATA_SETS, type DataSetName } from '../../dev/demo/data-sets';
 import { generateData } from '../../dev/demo/generate-data';
 import { seedBrowser } from './seed';
 
@@ -27,16 +28,19 @@ translator.addResourceBundle('en', 'translation', { ...english });
 const TODAY = '2027-01-07';
 const NOW = new Date(`${TODAY}T18:48:00+01:00`);
 
-export function allScenes(): Scene[] {
-  const folder = path.join(__dirname, '../scenes');
-  const load = createRequire(__filename);
-  return readdirSync(folder).flatMap(
-    (file) => (load(path.join(folder, file)) as { default: Scene[] }).default,
-  );
+export function loadScenesByFile(): [fileName: string, scenes: Scene[]][] {
+  const scenesDirectory = path.join(__dirname, '../scenes');
+  const requireModule = createRequire(__filename);
+  return readdirSync(scenesDirectory).map((fileName) => [
+    fileName,
+    (requireModule(path.join(scenesDirectory, fileName)) as { default: Scene[] }).default,
+  ]);
 }
 
-function dataFor({ data: kind, adjust = (data) => data }: Scene, language: Language): PlannerData {
-  const demo = generateData({ ...DATA_SETS[kind === 'team' ? 'team' : 'solo'], today: TODAY });
+const getDemoData = perKey((name: DataSetName) => generateData({ ...DATA_SETS[name], today: TODAY }));
+
+function getSceneData({ data: kind, adjust = (data) => data }: Scene, language: Language): PlannerData {
+  const demo = getDemoData(kind === 'team' ? 'team' : 'solo');
   const data = adjust(
     kind === 'empty' ? { ...EMPTY_DATA, employees: demo.employees.map(({ pay: _, ...self }) => self) } : demo,
   );
@@ -45,7 +49,7 @@ function dataFor({ data: kind, adjust = (data) => data }: Scene, language: Langu
 
 export async function stage(page: Page, origin: string, scene: Scene, language: Language): Promise<void> {
   await page.clock.setFixedTime(NOW);
-  if (scene.data !== 'fresh') await seedBrowser(page, origin, dataFor(scene, language), NOW);
+  if (scene.data !== 'fresh') await seedBrowser(page, origin, getSceneData(scene, language), NOW);
   await page.goto(origin + scene.path);
   await page.getByRole('heading').first().waitFor();
   await scene.act?.(page, await translationsFor(language));

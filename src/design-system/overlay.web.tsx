@@ -1,11 +1,22 @@
-import type { ReactNode } from 'react';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import type { OverlayHostProps, OverlayProps } from './overlay';
+import { createSignal, useSignal } from './signal';
+
+const openOverlayIds = createSignal<string[]>([]);
 
 /** The browser's Modal stacks, traps the focus and closes on Escape. */
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+  const id = useId();
+  const isCovered = useSignal(openOverlayIds).slice(0, -1).includes(id);
+
+  useLayoutEffect(() => {
+    openOverlayIds.set([...openOverlayIds.get(), id]);
+    return () => openOverlayIds.set(openOverlayIds.get().filter((otherId) => otherId !== id));
+  }, [id]);
+
   return (
-    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+    <Modal transparent aria-label={label} aria-hidden={isCovered || undefined} onRequestClose={onDismiss}>
       {children}
     </Modal>
   );

@@ -3,7 +3,7 @@ import { weekRange, type DateRange } from '../dates/date-range';
 import { addDays, daysBetween, earlier, later, type IsoDate } from '../dates/iso-date';
 import { activeEmployees } from '../employees/employee';
 import { findById, upsert } from '../lists';
-import { cappedRange, cycleDayOn, repeatCycle, type Phase, type Stretch } from '../patterns/cycle';
+import { cappedRange, repeatCycle, type Phase, type Stretch } from '../patterns/cycle';
 import type { PlannerData } from '../planner-data';
 import { shiftsIn } from '../shifts/shift-months';
 import type { ShiftTemplate } from '../templates/template-schema';

@@ -18,8 +18,6 @@ export function createSignal<Value>(initial: Value): Signal<Value> {
     },
     subscribe(listener) {
       listeners.add(listener);
-      // A component that resubscribes after its tab was hidden may have missed a change.
-      listener();
       return () => void listeners.delete(listener);
     },
   };

@@ -1,4 +1,4 @@
-import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { IsoDate } from '@/models/dates/iso-date';
 import type { Shift } from '@/models/shifts/shift-schema';
 import { allDataDeleted, backupRestored } from './data-events';
@@ -35,9 +35,6 @@ export const screenSlice = createSlice({
   },
   extraReducers: (builder) => builder.addMatcher(isAnyOf(allDataDeleted, backupRestored), () => initialState),
 });
-
-/** Changes no state. Dispatching it makes every subscribed selector check for a new value. */
-export const tabShown = createAction('screen/tabShown');
 
 export const { calendarEmployeeChosen, shiftEditorOpened, shiftEditorClosed, paintingToggled } =
   screenSlice.actions;

@@ -1,27 +1,33 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { useTranslation } from 'react-i18next';
 import { feelSuccess } from '@/design-system/haptics';
 import { showToast } from '@/design-system/toast';
 import { lastEditUndone } from '@/store/data-events';
 import { useAppStore } from '@/store/hooks';
+import type { AppStore } from '@/store/open-store';
+import { useWording } from './use-wording';
 
-/** Dispatches an edit, says what happened, and offers Undo for as long as that edit is the latest. */
+/** Offers to undo the latest edit, for as long as that edit is the latest. */
+export function showUndoToast(store: AppStore, message: string, undoLabel: string): void {
+  const { history } = store.getState();
+  const hideToast = showToast(message, {
+    label: undoLabel,
+    testID: 'undo',
+    onPress: () => store.dispatch(lastEditUndone()),
+  });
+  const unsubscribe = store.subscribe(() => {
+    if (store.getState().history === history) return;
+    unsubscribe();
+    hideToast();
+  });
+}
+
+/** Dispatches an edit, says what happened, and offers Undo. */
 export function useCommit(): (edit: UnknownAction, message: string) => void {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const store = useAppStore();
   return (edit, message) => {
     store.dispatch(edit);
     feelSuccess();
-    const { history } = store.getState();
-    const hide = showToast(message, {
-      label: t('common.undo'),
-      testID: 'undo',
-      onPress: () => store.dispatch(lastEditUndone()),
-    });
-    const stopWatching = store.subscribe(() => {
-      if (store.getState().history === history) return;
-      stopWatching();
-      hide();
-    });
+    showUndoToast(store, message, t('common.undo'));
   };
 }

@@ -126,3 +126,9 @@ test('a range is cleared, and comes back with undo', async ({ app }) => {
   await app.id('undo').click();
   await expect(daysWith(app, 'Night')).toHaveCount(3);
 });
+
+test('the last stroke can be undone after leaving paint mode', async ({ app }) => {
+  await app.open('/', { data: someData() });
+  for (const testId of ['paint', 'day-2026-09-10', 'paint-done', 'undo']) await app.id(testId).click();
+  await expect(app.id('day-2026-09-10')).toHaveAccessibleName(/Nothing planned/);
+});

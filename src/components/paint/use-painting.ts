@@ -12,6 +12,8 @@ import { useAppSelector, useAppStore, useData, usePorts } from '@/store/hooks';
 import type { RootState } from '@/store/root-reducer';
 import { paintingToggled } from '@/store/screen-slice';
 import type { StrokeHandler } from '../grid/day-grid';
+import { showUndoToast } from '../use-commit';
+import { useWording } from '../use-wording';
 
 export type Painting = {
   isOn: boolean;
@@ -31,6 +33,7 @@ export function selectBrush({ data: { settings, templates } }: RootState): Brush
 }
 
 export function usePainting(): Painting {
+  const { t } = useWording();
   const store = useAppStore();
   const { newId } = usePorts();
   const saved = useData();
@@ -38,9 +41,15 @@ export function usePainting(): Painting {
   const hasHistory = useAppSelector((state) => state.history.length > 0);
   const [wet, setWet] = useState<PlannerData>();
   const [strokes, setStrokes] = useState(0);
+  const canUndo = strokes > 0 && hasHistory;
 
-  const stop = useCallback(() => void store.dispatch(paintingToggled(false)), [store]);
-  useFocusEffect(useCallback(() => stop, [stop]));
+  const exitPaintMode = useCallback(() => void store.dispatch(paintingToggled(false)), [store]);
+  useFocusEffect(useCallback(() => exitPaintMode, [exitPaintMode]));
+
+  function finishPainting(): void {
+    exitPaintMode();
+    if (canUndo) showUndoToast(store, t('calendar.painted'), t('calendar.undoLast'));
+  }
 
   function start(): void {
     hideToast();
@@ -72,8 +81,8 @@ export function usePainting(): Painting {
     isOn,
     data: wet ?? saved,
     start,
-    stop,
+    stop: finishPainting,
     strokeFor,
-    undo: strokes > 0 && hasHistory ? undo : undefined,
+    undo: canUndo ? undo : undefined,
   };
 }

@@ -24,4 +24,6 @@ export default {
     sick: 'Krank',
     permit: 'Freist.',
   },
+  painted: 'Tage gespeichert',
+  undoLast: 'Letztes zurück',
 } satisfies Catalogue['calendar'];

@@ -22,4 +22,6 @@ export default {
     sick: 'Sick',
     permit: 'Permit',
   },
+  painted: 'Days saved',
+  undoLast: 'Undo last',
 } as const;

@@ -24,4 +24,6 @@ export default {
     sick: 'Baja',
     permit: 'Perm.',
   },
+  painted: 'Días guardados',
+  undoLast: 'Deshacer último',
 } satisfies Catalogue['calendar'];

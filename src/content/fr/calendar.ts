@@ -24,4 +24,6 @@ export default {
     sick: 'Arrêt',
     permit: 'Abs.',
   },
+  painted: 'Jours enregistrés',
+  undoLast: 'Annuler le dernier',
 } satisfies Catalogue['calendar'];

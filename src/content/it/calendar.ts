@@ -24,4 +24,6 @@ export default {
     sick: 'Mal.',
     permit: 'Perm.',
   },
+  painted: 'Giorni salvati',
+  undoLast: 'Annulla l’ultimo',
 } satisfies Catalogue['calendar'];

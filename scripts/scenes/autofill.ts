@@ -26,8 +26,8 @@ function setAvailability(data: PlannerData): PlannerData {
     unavailableWeekdays: [3 as const],
     unavailableDates: ['2027-01-15'],
     wishes: [
-      { date: '2027-01-12', templateId: morning, wanted: true },
-      { date: '2027-01-17', wanted: false },
+      { date: '2027-01-12', templateId: morning, prefersToWork: true },
+      { date: '2027-01-17', prefersToWork: false },
     ],
   };
   return { ...data, employees: data.employees.map((employee) => ({ ...employee, availability })) };

@@ -4,7 +4,7 @@ import { sumBy } from '@/models/lists';
 import { fail, succeed, type Result } from '@/models/result';
 import type { ReportProgress } from './progress';
 
-type Selection = { wanted: (name: string) => boolean; limitBytes: number };
+type Selection = { includesEntry: (name: string) => boolean; limitBytes: number };
 type Outcome = Result<Unzipped, 'damaged' | 'tooLarge'>;
 
 const DIRECTORY_RECORD = { signature: 0x02014b50, flagsAt: 8, crcAt: 16, nameLengthAt: 28, nameAt: 46 };
@@ -32,11 +32,11 @@ function recordedCrcs(zip: Uint8Array, names: ReadonlySet<string>): Map<string, 
   return crcs;
 }
 
-function inflate(zip: Uint8Array, { wanted, limitBytes }: Selection): Outcome {
+function inflate(zip: Uint8Array, { includesEntry, limitBytes }: Selection): Outcome {
   let size = 0;
   try {
     const entries = unzipSync(zip, {
-      filter: ({ name, originalSize }) => wanted(name) && (size += originalSize) <= limitBytes,
+      filter: ({ name, originalSize }) => includesEntry(name) && (size += originalSize) <= limitBytes,
     });
     return size > limitBytes ? fail('tooLarge') : succeed(entries);
   } catch {

@@ -14,7 +14,7 @@ export async function unzipBackup(
 ): Promise<Result<Uint8Array, UnzipFailure>> {
   if (!isZip(zip)) return fail('notBackup');
   const selection = {
-    wanted: isBackupEntry,
+    includesEntry: isBackupEntry,
     limitBytes: BACKUP_LIMIT_MB * 1_000_000,
   };
   const entries = await unzipChecked(zip, selection, report);

@@ -96,8 +96,8 @@ function buildDayCosts(
   const getWishCost = (assigned?: ShiftTemplate): number =>
     OBJECTIVE_WEIGHTS.unmetWish *
     wishes.filter(
-      ({ templateId, wanted }) =>
-        wanted !== (assigned !== undefined && (!templateId || templateId === assigned.id)),
+      ({ templateId, prefersToWork }) =>
+        prefersToWork !== (assigned !== undefined && (!templateId || templateId === assigned.id)),
     ).length;
   const hasEnoughRest = (shift: Shift): boolean =>
     nearbyDays.every((day) =>

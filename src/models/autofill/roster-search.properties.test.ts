@@ -43,7 +43,7 @@ const anyAvailability = fc.record({
   templateLimits: fc.dictionary(fc.constantFrom('morning', 'night'), anyInteger(0, 2)),
   unavailableWeekdays: fc.array(anyInteger(1, 7), { maxLength: 1 }),
   unavailableDates: fc.array(anyDate(0, 13), { maxLength: 2 }),
-  wishes: fc.array(fc.record({ date: anyDate(0, 13), wanted: fc.boolean() }), { maxLength: 3 }),
+  wishes: fc.array(fc.record({ date: anyDate(0, 13), prefersToWork: fc.boolean() }), { maxLength: 3 }),
 });
 const anyCover = fc.array(anyInteger(0, 1), { minLength: 7, maxLength: 7 });
 const anyShift = fc

@@ -140,13 +140,13 @@ describe('choosing between two otherwise equal employees', () => {
   }
 
   it('grants a wish for the shift', () => {
-    expect(getAssigneeIds({ wishes: [{ date: MONDAY, wanted: true, templateId: NIGHT.id }] })).toEqual([
-      'ana',
-    ]);
+    expect(getAssigneeIds({ wishes: [{ date: MONDAY, prefersToWork: true, templateId: NIGHT.id }] })).toEqual(
+      ['ana'],
+    );
   });
 
   it('grants a wish against the day', () => {
-    expect(getAssigneeIds({ wishes: [{ date: MONDAY, wanted: false }] })).toEqual(['ben']);
+    expect(getAssigneeIds({ wishes: [{ date: MONDAY, prefersToWork: false }] })).toEqual(['ben']);
   });
 
   it('avoids pending leave', () => {

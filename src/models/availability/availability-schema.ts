@@ -8,7 +8,9 @@ export const availabilitySchema = v.object({
   unavailableWeekdays: v.array(weekdayField),
   unavailableDates: v.array(dateField),
   /** A wish without a template is for or against any shift that day. */
-  wishes: v.array(v.object({ date: dateField, templateId: optionalField(idField), wanted: v.boolean() })),
+  wishes: v.array(
+    v.object({ date: dateField, templateId: optionalField(idField), prefersToWork: v.boolean() }),
+  ),
 });
 
 export type Availability = v.InferOutput<typeof availabilitySchema>;

@@ -11,7 +11,10 @@ export type DatePreference = { date: IsoDate; kind: (typeof PREFERENCE_KINDS)[nu
 export function listPreferences({ unavailableDates, wishes }: Availability): DatePreference[] {
   return [
     ...unavailableDates.map((date): DatePreference => ({ date, kind: 'cannot' })),
-    ...wishes.map(({ wanted, ...wish }): DatePreference => ({ ...wish, kind: wanted ? 'for' : 'against' })),
+    ...wishes.map(({ prefersToWork, ...wish }): DatePreference => ({
+      ...wish,
+      kind: prefersToWork ? 'for' : 'against',
+    })),
   ].sort((first, second) => compareCodes(first.date, second.date));
 }
 
@@ -19,7 +22,7 @@ const setPreferences = (availability: Availability, preferences: DatePreference[
   ...availability,
   unavailableDates: preferences.flatMap(({ kind, date }) => (kind === 'cannot' ? date : [])),
   wishes: preferences.flatMap(({ kind, ...wish }) =>
-    kind === 'cannot' ? [] : { ...wish, wanted: kind === 'for' },
+    kind === 'cannot' ? [] : { ...wish, prefersToWork: kind === 'for' },
   ),
 });
 

@@ -35,11 +35,11 @@ export function intervalOf(shift: DatedTimes): Interval {
   return { from, to: from + spanMinutes(shift) };
 }
 
-const endDateOf = (shift: DatedTimes): IsoDate => (endsNextDay(shift) ? addDays(shift.date, 1) : shift.date);
+const getEndDate = (shift: DatedTimes): IsoDate => (endsNextDay(shift) ? addDays(shift.date, 1) : shift.date);
 
 /** When it really starts and ends in the device's time zone. */
 export function instantsOf(shift: DatedTimes): { start: Date; end: Date } {
-  return { start: instantOf(shift.date, shift.start), end: instantOf(endDateOf(shift), shift.end) };
+  return { start: instantOf(shift.date, shift.start), end: instantOf(getEndDate(shift), shift.end) };
 }
 
 /** How much longer the shift really lasts than the wall clock says: 60 on the night that clocks go back. */

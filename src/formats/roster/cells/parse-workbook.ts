@@ -40,7 +40,7 @@ export async function parseWorkbook(
   report: ReportProgress,
 ): Promise<Result<Sheet[], ImportError>> {
   const selection = {
-    wanted: (name: string) => /^xl\/.*\.(xml|rels)$/.test(name),
+    includesEntry: (name: string) => /^xl\/.*\.(xml|rels)$/.test(name),
     limitBytes: IMPORT_LIMITS.unpackedMegabytes * 1_000_000,
   };
   const parts = await unzipChecked(zip, selection, stageOf(report, 0, 0.3));

@@ -14,8 +14,8 @@ import { dotted } from '@/models/locale/formatters';
 import { workTotals } from '@/models/shifts/shift-totals';
 import type { CalendarScope, CalendarView } from './calendar-scope';
 import { DayList } from './day-list';
-import { DayView } from './day-view';
 import { MonthView } from './month-view';
+import { PrerenderedDayView } from './prerendered-day-view';
 import { WeekView } from './week-view';
 
 type Props = {
@@ -77,7 +77,7 @@ export function CalendarCard({
         )}
         {!largeText && view === 'week' && <WeekView scope={scope} week={period} actions={actions} />}
         {largeText && view !== 'day' && <DayList scope={scope} range={period} actions={actions} />}
-        {view === 'day' && <DayView scope={scope} date={date} />}
+        <PrerenderedDayView scope={scope} date={date} isVisible={view === 'day'} />
       </SwipeArea>
     </Card>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GLYPHS } from '@/components/glyphs';
 import { useWording } from '@/components/use-wording';
@@ -23,9 +23,6 @@ import { shiftEditorOpened } from '@/store/screen-slice';
 import type { CalendarScope } from './calendar-scope';
 import { DayShiftRow } from './day-shift-row';
 
-// Enough to fill a phone's screen. A team's other rows render after the first frame.
-const INITIAL_ROW_COUNT = 7;
-
 export function DayView({
   scope: { data, employeeId },
   date,
@@ -40,20 +37,19 @@ export function DayView({
   const planned = plannedShiftsOn(data, date, employeeId).sort(
     (first, second) => Number(first.shift.isRest) - Number(second.shift.isRest),
   );
-  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const requests = plannedTimeOffOn(data, date, employeeId);
   const ownerOf = (record: { employeeId: string }): string | undefined =>
     employeeId === undefined ? findById(data.employees, record.employeeId)?.name : undefined;
 
   return (
-    <View testID="day-view" style={styles.day}>
+    <View style={styles.day}>
       <Divider />
       {holidaysOn(data.holidays, date).map(({ id, name }) => (
         <Row key={id} glyph={Star} title={name} titleColor="danger" caption={t('common.holiday')} />
       ))}
-      {[...tails, ...planned].slice(0, rowCount).map((own) => (
+      {[...tails, ...planned].map((own, rowIndex) => (
         <DayShiftRow
-          key={own.shift.id}
+          key={rowIndex}
           data={data}
           planned={own}
           owner={ownerOf(own.shift)}

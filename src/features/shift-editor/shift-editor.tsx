@@ -51,6 +51,8 @@ export function ShiftEditor({
   const edit = (changed: Partial<ShiftDraft>): void => change(editDraft(draft, changed));
   const original = 'shift' in target ? target.shift : undefined;
   const shift = shiftOf(draft);
+  // Checking the working-time rules must not delay opening the editor or typing in it.
+  const deferredShift = useDeferredValue(shift ?? null, null);
 
   const footer = (
     <Inline>
@@ -103,9 +105,9 @@ export function ShiftEditor({
       {!draft.isRest && (
         <WorkTimeFields value={draft} clockChangeMin={draft.clockChangeMin} onChange={edit} />
       )}
-      {shift && (
+      {deferredShift && (
         <ShiftNotices
-          shift={shift}
+          shift={deferredShift}
           original={original}
           onClockChange={(clockChangeMin) => edit({ clockChangeMin })}
         />

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DayHeading } from '@/components/grid/day-number';
 import { SwipeArea } from '@/components/grid/swipe-area';
@@ -37,6 +37,7 @@ type Props = {
 export function TeamGrid({ data, week, onMove, strokeFor }: Props): ReactNode {
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
+  const deferredData = useDeferredValue(data);
   const [picking, setPicking] = useState<Slot>();
   const onPress = useStableHandler((slot: Slot) =>
     strokeFor ? strokeFor(slot.employeeId)([slot.date], true) : setPicking(slot),
@@ -87,7 +88,7 @@ export function TeamGrid({ data, week, onMove, strokeFor }: Props): ReactNode {
             )}
           />
         </View>
-        <CoverRow data={data} week={week} />
+        <CoverRow data={deferredData} week={week} />
       </SwipeArea>
       {isLonely && (
         <Button

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrushBar, PaintActions } from '@/components/paint/paint-controls';
 import { usePainting } from '@/components/paint/use-painting';
@@ -29,6 +29,8 @@ export default function TeamScreen(): ReactNode {
   const painting = usePainting();
   const [address, setAddress] = useAddressState<'date'>();
   const { data, isOn: isPainting } = painting;
+  // The edited cell renders first, and the week's warnings after it.
+  const deferredData = useDeferredValue(data);
   const date = isIsoDate(address.date) ? address.date : today;
   const week = weekRange(date, data.settings.weekStart);
   useAndroidBack(isPainting ? painting.stop : undefined);
@@ -76,7 +78,7 @@ export default function TeamScreen(): ReactNode {
         />
         {!isPainting && (
           <>
-            <WeekActions data={data} week={week} />
+            <WeekActions data={deferredData} week={week} />
             <ToastSpacer />
           </>
         )}

@@ -26,9 +26,11 @@ import { DayShiftRow } from './day-shift-row';
 export function DayView({
   scope: { data, employeeId },
   date,
+  maxShiftCount,
 }: {
   scope: CalendarScope;
   date: IsoDate;
+  maxShiftCount: number;
 }): ReactNode {
   const wording = useWording();
   const { t } = wording;
@@ -47,7 +49,7 @@ export function DayView({
       {holidaysOn(data.holidays, date).map(({ id, name }) => (
         <Row key={id} glyph={Star} title={name} titleColor="danger" caption={t('common.holiday')} />
       ))}
-      {[...tails, ...planned].map((own, rowIndex) => (
+      {[...tails, ...planned].slice(0, maxShiftCount).map((own, rowIndex) => (
         <DayShiftRow
           key={rowIndex}
           data={data}

@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { EmployeeField } from '@/components/employees/employee-fields';
 import { DateField } from '@/components/fields/date-time-fields';
 import { WorkTimeFields } from '@/components/fields/work-time-fields';

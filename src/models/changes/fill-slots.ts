@@ -1,4 +1,6 @@
-import { shiftsInSlot, type ShiftsByMonth } from '../shifts/shift-months';
+import type { IsoDate } from '../dates/iso-date';
+import { groupBy, perKey } from '../lists';
+import { shiftsOn, type ShiftsByMonth } from '../shifts/shift-months';
 import type { Shift } from '../shifts/shift-schema';
 import { hasSameTimes } from '../shifts/shift-time';
 import type { ChangeSet } from './change-set';
@@ -15,13 +17,16 @@ const isSameWork = (first: Shift, second: Shift | undefined): boolean =>
  */
 export function fillSlots(
   planned: ShiftsByMonth,
-  wanted: readonly Shift[][],
+  requestedSlots: readonly Shift[][],
   conflict: ConflictChoice,
 ): ChangeSet {
   const changes = { add: [] as Shift[], remove: [] as Shift[], skipped: 0 };
-  for (const shifts of wanted) {
+  const getShiftsByEmployee = perKey((date: IsoDate) =>
+    groupBy(shiftsOn(planned, date), (shift) => shift.employeeId),
+  );
+  for (const shifts of requestedSlots) {
     if (!shifts[0]) continue;
-    const present = shiftsInSlot(planned, shifts[0]);
+    const present = getShiftsByEmployee(shifts[0].date).get(shifts[0].employeeId) ?? [];
     const isUnchanged =
       present.length === shifts.length && present.every((shift, index) => isSameWork(shift, shifts[index]));
     if (isUnchanged || (conflict === 'skip' && present.length > 0)) {

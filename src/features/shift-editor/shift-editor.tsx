@@ -1,28 +1,23 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { EmployeeField } from '@/components/employees/employee-fields';
-import { DateField } from '@/components/fields/date-time-fields';
-import { WorkTimeFields } from '@/components/fields/work-time-fields';
+import { useState, type ReactNode } from 'react';
 import { ReminderPermissionBanner } from '@/components/reminders/reminder-permission-banner';
 import { ShiftReminderSwitch } from '@/components/reminders/shift-reminder-switch';
 import { TemplateTile, TileGrid } from '@/components/template-tiles';
 import { useDraft } from '@/components/use-draft';
 import { useWording } from '@/components/use-wording';
 import { Button, IconButton } from '@/design-system/button';
-import { Column, Inline, SideBySide } from '@/design-system/layout';
+import { Column, Inline } from '@/design-system/layout';
 import { Sheet } from '@/design-system/sheet';
-import { TextField } from '@/design-system/text-field';
 import { CUSTOM_LOOK, lookOfTemplate } from '@/models/day-plan';
 import { capitalised } from '@/models/locale/formatters';
-import { SHIFT_NOTE_LENGTH } from '@/models/shifts/shift';
 import { useAppSelector, usePorts } from '@/store/hooks';
 import type { ShiftEditorTarget } from '@/store/screen-slice';
 import { selectDefaultEmployee, selectTeamMode, selectTemplates } from '@/store/selectors';
 import { HandOverSheet } from './hand-over-sheet';
 import { draftOf, editDraft, newDraft, shiftOf, templateFields, type ShiftDraft } from './shift-draft';
-import { ShiftNotices } from './shift-notices';
+import { ShiftFields } from './shift-fields';
 import { useShiftActions } from './use-shift-actions';
 
 export function ShiftEditor({
@@ -51,8 +46,6 @@ export function ShiftEditor({
   const edit = (changed: Partial<ShiftDraft>): void => change(editDraft(draft, changed));
   const original = 'shift' in target ? target.shift : undefined;
   const shift = shiftOf(draft);
-  // Checking the working-time rules must not delay opening the editor or typing in it.
-  const deferredShift = useDeferredValue(shift ?? null, null);
 
   const footer = (
     <Inline>
@@ -102,29 +95,7 @@ export function ShiftEditor({
           ))}
         </TileGrid>
       )}
-      {!draft.isRest && (
-        <WorkTimeFields value={draft} clockChangeMin={draft.clockChangeMin} onChange={edit} />
-      )}
-      {deferredShift && (
-        <ShiftNotices
-          shift={deferredShift}
-          original={original}
-          onClockChange={(clockChangeMin) => edit({ clockChangeMin })}
-        />
-      )}
-      <SideBySide minWidth={126}>
-        <DateField label={t('common.date')} value={draft.date} onChange={(date) => edit({ date })} />
-        {teamMode && (
-          <EmployeeField value={draft.employeeId} onChange={(employeeId) => edit({ employeeId })} />
-        )}
-      </SideBySide>
-      <TextField
-        label={t('common.note')}
-        placeholder={t('common.optional')}
-        maxLength={SHIFT_NOTE_LENGTH}
-        value={draft.note}
-        onChange={(note) => edit({ note })}
-      />
+      <ShiftFields draft={draft} shift={shift} original={original} onChange={edit} />
       <ShiftReminderSwitch shift={draft} onChange={(remind) => edit({ remind })} />
       {!draft.isRest && <ReminderPermissionBanner />}
       {teamMode && original && !original.isRest && !hasChanges && (

@@ -43,3 +43,13 @@ export async function countTaps(page) {
   });
   return () => page.evaluate(() => window.taps);
 }
+
+/** Waits two frames, because gesture-handler enables the drag gesture asynchronously after the render. */
+export async function enterPaintMode(app) {
+  await app.id('paint').click();
+  await app.id('paint-done').waitFor();
+  await app.page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}

@@ -1,6 +1,6 @@
 import { aShiftOf, MORNING, NIGHT, someData } from '../builders';
 import { expect, test } from './fixtures';
-import { countTaps, dragByMouse, dragByTouch } from './gestures';
+import { countTaps, dragByMouse, dragByTouch, enterPaintMode } from './gestures';
 
 const daysWith = (app, name) => app.button(new RegExp(`2026.*: ${name}`));
 
@@ -95,7 +95,7 @@ test('dragging paints by touch and by mouse without paging, marks overlaps, and 
   app,
 }) => {
   await app.open('/', { data: someData({ shifts: [aShiftOf(MORNING, '2026-09-12', { start: '05:00' })] }) });
-  await app.id('paint').click();
+  await enterPaintMode(app);
   await app.id('brush-Night').click();
   await dragByTouch(app.id('day-2026-09-11'), app.id('day-2026-09-07'));
   await expect(daysWith(app, 'Night')).toHaveCount(5);

@@ -1,6 +1,6 @@
 import { anEmployee, aShiftOf, aTimeOff, ME, MORNING, NIGHT, someData } from '../builders';
 import { expect, test } from './fixtures';
-import { countTaps, dragByTouch, longPress } from './gestures';
+import { countTaps, dragByTouch, longPress, enterPaintMode } from './gestures';
 
 const DANA = anEmployee({ id: 'dana' });
 const team = (records = {}) => someData({ settings: { teamMode: true }, employees: [ME, DANA], ...records });
@@ -59,7 +59,7 @@ test('fifty people scroll under a header that stays, also while painting, and a 
   await dragByTouch(cell(app, 'P1', 6), cell(app, 'P1', 1));
   await expect(app.id('period-title')).toHaveText('7 – 13 September');
 
-  await app.id('paint').click();
+  await enterPaintMode(app);
   await dragByTouch(cell(app, 'P2', 7), cell(app, 'P2', 11));
   await expect(app.button('P2: 40 h of 40 h')).toBeVisible();
   await dragByTouch(cell(app, 'P7', 9), cell(app, 'P1', 9));

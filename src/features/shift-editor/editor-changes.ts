@@ -1,7 +1,7 @@
 import type { ChangeSet, NewId } from '@/models/changes/change-set';
 import { handOver } from '@/models/changes/hand-over';
 import type { PlannerData } from '@/models/planner-data';
-import { copyOfShift } from '@/models/shifts/shift';
+import { copyShiftWithNote } from '@/models/shifts/shift';
 import { shiftsInSlot } from '@/models/shifts/shift-months';
 import type { Shift } from '@/models/shifts/shift-schema';
 import { isDisplaced, isWorked } from '@/models/time-off/absence';
@@ -35,9 +35,5 @@ export function createHandOverChanges(
   newId: NewId,
 ): ChangeSet {
   if (!isDisplaced(data.timeOff, shift)) return handOver(data.shifts, shift, employeeId);
-  const { date, note } = shift;
-  return createSaveChanges(data, {
-    ...copyOfShift(newId(), shift, { employeeId, date }),
-    ...(note && { note }),
-  });
+  return createSaveChanges(data, copyShiftWithNote(newId(), shift, { employeeId, date: shift.date }));
 }

@@ -4,7 +4,7 @@ import { useCommit } from '@/components/use-commit';
 import { useWording } from '@/components/use-wording';
 import type { ChangeSet } from '@/models/changes/change-set';
 import { stepPeriod } from '@/models/dates/period';
-import { copyOfShift } from '@/models/shifts/shift';
+import { copyShiftWithNote } from '@/models/shifts/shift';
 import type { Shift } from '@/models/shifts/shift-schema';
 import { changesApplied } from '@/store/data-events';
 import { useData, usePorts } from '@/store/hooks';
@@ -37,10 +37,10 @@ export function useShiftActions(onClose: () => void): ShiftActions {
     },
     // To the date or person chosen in the form, or else to the next day.
     duplicate(shift, original) {
-      const { employeeId, note } = shift;
+      const { employeeId } = shift;
       const wasMoved = shift.date !== original.date || employeeId !== original.employeeId;
       const date = wasMoved ? shift.date : stepPeriod(shift.date, 'day', 1);
-      const copy = { ...copyOfShift(newId(), shift, { employeeId, date }), ...(note && { note }) };
+      const copy = copyShiftWithNote(newId(), shift, { employeeId, date });
       return finish(
         createSaveChanges(data, copy),
         t('shift.duplicated', { date: format.date(date, 'short') }),

@@ -17,3 +17,7 @@ export function copyOfShift(id: string, shift: Shift, { employeeId, date }: Slot
   const { start, end, breakMin, isRest, templateId } = shift;
   return { id, employeeId, date, start, end, breakMin, isRest, ...(templateId && { templateId }) };
 }
+
+export function copyShiftWithNote(id: string, shift: Shift, slot: Slot): Shift {
+  return { ...copyOfShift(id, shift, slot), ...(shift.note && { note: shift.note }) };
+}
